@@ -1,0 +1,8 @@
+module.exports = {
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/test/{libs,stores,constants,project}/**/*.test.js']
+    }
+  ]
+};
