@@ -1,0 +1,135 @@
+export const MINUTE_MS = 60_000;
+export const TEAMS = ['A', 'B'];
+export const TEAM_NAME_MAX_LENGTH = 20;
+export const MAX_UNDO_COUNT = 50;
+export const MAX_SCORE = 999;
+
+/** The values that the setup screen offers for each part of a tennis format. */
+export const TENNIS_FORMAT_OPTIONS = {
+  setsToWin: [1, 2, 3],
+  setLength: [
+    { gamesPerSet: 6, tiebreakAt: 6 },
+    { gamesPerSet: 4, tiebreakAt: 4 },
+    { gamesPerSet: 4, tiebreakAt: 3 }
+  ],
+  finalSet: ['tiebreak7', 'tiebreak10', 'advantage', 'matchTiebreak']
+};
+
+const STANDARD_TENNIS = {
+  setsToWin: 2,
+  gamesPerSet: 6,
+  tiebreakAt: 6,
+  noAd: false,
+  finalSet: 'tiebreak7'
+};
+
+/**
+ * One row per sport, in display order. `family` selects the rules module, `scoreValues` are the
+ * score buttons, `counters` the other per-team buttons, and `presets.standard` the default format.
+ */
+export const SPORTS = {
+  tennis: {
+    family: 'tennis',
+    periodName: 'set',
+    scoreValues: [1],
+    counters: [],
+    presets: {
+      standard: STANDARD_TENNIS,
+      club: { ...STANDARD_TENNIS, finalSet: 'matchTiebreak' },
+      tourDoubles: { ...STANDARD_TENNIS, noAd: true, finalSet: 'matchTiebreak' },
+      shortSets: { ...STANDARD_TENNIS, gamesPerSet: 4, tiebreakAt: 4 },
+      oneSet: { ...STANDARD_TENNIS, setsToWin: 1 },
+      grandSlam: { ...STANDARD_TENNIS, setsToWin: 3, finalSet: 'tiebreak10' }
+    }
+  },
+  basketball: {
+    family: 'timed',
+    periodName: 'quarter',
+    scoreValues: [1, 2, 3],
+    counters: ['foul', 'timeout'],
+    clockType: 'countdown',
+    presets: { standard: { periodCount: 4, periodMs: 12 * MINUTE_MS, overtimeMs: 5 * MINUTE_MS } }
+  },
+  soccer: {
+    family: 'timed',
+    periodName: 'half',
+    scoreValues: [1],
+    counters: [],
+    clockType: 'cumulative',
+    presets: { standard: { periodCount: 2, periodMs: 45 * MINUTE_MS, overtimeMs: 0 } }
+  },
+  volleyball: {
+    family: 'rally',
+    periodName: 'set',
+    scoreValues: [1],
+    counters: [],
+    servesPerTurn: null,
+    setWinnerServesFirst: false,
+    changesEndsBeforeFinalSet: false,
+    serviceCourts: null,
+    presets: {
+      standard: {
+        setsToWin: 3,
+        pointsPerSet: 25,
+        finalSetPoints: 15,
+        pointCap: null,
+        changeEndsAt: 8
+      }
+    }
+  },
+  tableTennis: {
+    family: 'rally',
+    periodName: 'game',
+    scoreValues: [1],
+    counters: [],
+    servesPerTurn: 2,
+    setWinnerServesFirst: false,
+    changesEndsBeforeFinalSet: true,
+    serviceCourts: null,
+    presets: {
+      standard: {
+        setsToWin: 3,
+        pointsPerSet: 11,
+        finalSetPoints: 11,
+        pointCap: null,
+        changeEndsAt: 5
+      }
+    }
+  },
+  badminton: {
+    family: 'rally',
+    periodName: 'game',
+    scoreValues: [1],
+    counters: [],
+    servesPerTurn: null,
+    setWinnerServesFirst: true,
+    changesEndsBeforeFinalSet: true,
+    serviceCourts: ['right', 'left'],
+    presets: {
+      standard: {
+        setsToWin: 2,
+        pointsPerSet: 21,
+        finalSetPoints: 21,
+        pointCap: 30,
+        changeEndsAt: 11
+      },
+      shortGames: {
+        setsToWin: 2,
+        pointsPerSet: 15,
+        finalSetPoints: 15,
+        pointCap: 21,
+        changeEndsAt: 8
+      }
+    }
+  },
+  general: {
+    family: 'timed',
+    periodName: null,
+    scoreValues: [1, -1],
+    counters: [],
+    clockType: 'stopwatch',
+    presets: { standard: { periodCount: 1, periodMs: 0, overtimeMs: 0, hasClock: false } }
+  }
+};
+
+export const SPORT_IDS = Object.keys(SPORTS);

@@ -1,0 +1,110 @@
+// Everything here is derived from `pointLog`. `setNumber` is 1-based; omit it for the whole match.
+import { getSetRules, isPlayedInSets } from './setRules';
+import { addToPair, getOpponent } from './teams';
+import { getGamePoints } from './tennis/rules';
+
+function listPoints(match, setNumber) {
+  if (!isPlayedInSets(match)) return [];
+  const { createScore, addPoint } = getSetRules(match);
+  const points = [];
+  let before = createScore(match);
+  for (const winner of match.pointLog) {
+    const after = addPoint(before, winner, match);
+    points.push({ winner, server: before.serving, before, after });
+    before = after;
+  }
+  return setNumber ? points.filter((point) => point.before.period === setNumber) : points;
+}
+
+function isLastPointOfGame(match, { after }) {
+  return getSetRules(match).getDecidedUnit(after) !== null;
+}
+
+function isBreakPoint(match, { before, server }) {
+  const { addPoint, getDecidedUnit } = getSetRules(match);
+  return !before.tiebreak && getDecidedUnit(addPoint(before, getOpponent(server), match)) !== null;
+}
+
+function countWins(points, team) {
+  return { won: points.filter(({ winner }) => winner === team).length, played: points.length };
+}
+
+function findLongestStreak(points, team) {
+  let longest = 0;
+  let current = 0;
+  for (const { winner } of points) {
+    current = winner === team ? current + 1 : 0;
+    longest = Math.max(longest, current);
+  }
+  return longest;
+}
+
+function computeTeamStatistics(match, points, team) {
+  const served = points.filter(({ server }) => server === team);
+  const received = points.filter(({ server }) => server !== team);
+  const statistics = {
+    pointsWon: countWins(points, team).won,
+    servicePoints: countWins(served, team),
+    returnPoints: countWins(received, team),
+    longestStreak: findLongestStreak(points, team)
+  };
+  if (match.sport !== 'tennis') return statistics;
+  const breakPoints = received.filter((point) => isBreakPoint(match, point));
+  const gameEnds = served.filter(
+    (point) => !point.before.tiebreak && isLastPointOfGame(match, point)
+  );
+  return {
+    ...statistics,
+    breakPoints: countWins(breakPoints, team),
+    serviceGames: countWins(gameEnds, team)
+  };
+}
+
+/**
+ * Returns `{ A, B }`, each with the numbers `pointsWon` and `longestStreak`, and `{ won, played }`
+ * for `servicePoints`, `returnPoints` and, in tennis, `breakPoints` and `serviceGames`.
+ */
+export function computeStatistics(match, setNumber) {
+  const points = listPoints(match, setNumber);
+  return {
+    A: computeTeamStatistics(match, points, 'A'),
+    B: computeTeamStatistics(match, points, 'B')
+  };
+}
+
+/**
+ * Returns `{ leads, maxLead, setStartIndexes }`: team A's points minus team B's after each point,
+ * the largest absolute lead, and the index in `leads` at which each later set starts.
+ */
+export function computeMomentum(match, setNumber) {
+  const points = listPoints(match, setNumber);
+  const leads = [];
+  const setStartIndexes = [];
+  let lead = 0;
+  let maxLead = 0;
+  points.forEach(({ winner, before }, index) => {
+    if (index > 0 && before.period !== points[index - 1].before.period) setStartIndexes.push(index);
+    lead += winner === 'A' ? 1 : -1;
+    maxLead = Math.max(maxLead, Math.abs(lead));
+    leads.push(lead);
+  });
+  return { leads, maxLead, setStartIndexes };
+}
+
+/**
+ * Returns `{ setNumber, games, server, winner, isBreak, tiebreakPoints }` for each completed
+ * tennis game. `games` is the set's score after it. A tiebreak has `tiebreakPoints` and no `server`.
+ */
+export function listGames(match, setNumber) {
+  if (match.sport !== 'tennis') return [];
+  return listPoints(match, setNumber)
+    .filter((point) => isLastPointOfGame(match, point))
+    .map(({ winner, server, before, after }) => ({
+      setNumber: before.period,
+      games: after.sets[before.sets.length - 1],
+      server: before.tiebreak ? null : server,
+      winner,
+      isBreak: !before.tiebreak && winner !== server,
+      tiebreakPoints: before.tiebreak ? addToPair(getGamePoints(before), winner) : null
+    }));
+}
