@@ -1,0 +1,72 @@
+import { reorderCells } from './bidi';
+import { CAPITAL_ROW_MASK } from './glyphs';
+import { GLYPH_GAP, wrapCells } from './wrapping';
+
+const LINE_GAP = 2;
+
+export const MAX_BRIGHTNESS = 255;
+
+function findHighestBit(mask) {
+  return 31 - Math.clz32(mask);
+}
+
+function findLowestBit(mask) {
+  return findHighestBit(mask & -mask);
+}
+
+/** A line is as tall as the capitals, plus the rows that its accents and descenders light. */
+function composeLine(cells) {
+  const columns = [];
+  let rowMask = CAPITAL_ROW_MASK;
+  for (const { glyph } of cells) {
+    for (let index = 0; index < glyph.length + GLYPH_GAP; index++) {
+      const column = glyph[index] ?? 0;
+      columns.push(column);
+      rowMask |= column;
+    }
+  }
+  const topRow = findLowestBit(rowMask);
+  return {
+    columns: columns.slice(columns.findIndex(Boolean), columns.findLastIndex(Boolean) + 1),
+    topRow,
+    height: findHighestBit(rowMask) - topRow + 1
+  };
+}
+
+/** Wraps shaped `paragraphs` at `maxWidth` columns. Returns `{ lines, width, height }`. */
+export function composeTextBlock(paragraphs, maxWidth) {
+  const lines = paragraphs.flatMap(({ cells, textDirection }) =>
+    wrapCells(cells, maxWidth).map((lineCells) =>
+      composeLine(reorderCells(lineCells, textDirection))
+    )
+  );
+  return {
+    lines,
+    width: Math.max(...lines.map(({ columns }) => columns.length)),
+    height: lines.reduce((height, line) => height + LINE_GAP + line.height, -LINE_GAP)
+  };
+}
+
+function drawLine({ dots, width }, { columns, topRow }, left, top) {
+  for (let index = 0; index < columns.length; index++) {
+    let dotIndex = top * width + ((left + index + width) % width);
+    for (let mask = columns[index] >> topRow; mask !== 0; mask >>= 1) {
+      if (mask & 1) dots[dotIndex] = MAX_BRIGHTNESS;
+      dotIndex += width;
+    }
+  }
+}
+
+/**
+ * Returns a row-major bitmap of `width` × `height` with `block` at (`left`, `top`), each line
+ * centred in the block. Columns left of 0 wrap around to the right edge.
+ */
+export function rasterizeTextBlock(block, { width, height, left, top }) {
+  const bitmap = { width, height, dots: new Uint8Array(width * height) };
+  let lineTop = top;
+  for (const line of block.lines) {
+    drawLine(bitmap, line, left + Math.floor((block.width - line.columns.length) / 2), lineTop);
+    lineTop += line.height + LINE_GAP;
+  }
+  return bitmap;
+}
