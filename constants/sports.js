@@ -26,6 +26,8 @@ const STANDARD_TENNIS = {
 /**
  * One row per sport, in display order. `family` selects the rules module, `scoreValues` are the
  * score buttons, `counters` the other per-team buttons, and `presets.standard` the default format.
+ * In a rally sport, `servesPerTurn` is null when the winner of a rally serves, `serviceCourts` is
+ * indexed by the parity of the server's points, and `changeEndsAt` applies to the final set.
  */
 export const SPORTS = {
   tennis: {

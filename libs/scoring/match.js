@@ -129,3 +129,8 @@ export function resetMatch(match) {
 export function createRematch(match, id) {
   return createMatch({ ...match, id });
 }
+
+/** Drops the undo steps, which are most of a match's stored size. Statistics do not need them. */
+export function clearHistory(match) {
+  return { ...match, history: [] };
+}
