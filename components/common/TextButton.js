@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { COLORS, SIZES, SPACING } from '../../constants/theme';
+import AppText from './AppText';
+import ScalePressable from './ScalePressable';
+
+export default function TextButton({
+  label,
+  color = COLORS.accent,
+  textVariant = 'bodyStrong',
+  style,
+  ...pressableProps
+}) {
+  return (
+    <ScalePressable style={[styles.button, style]} {...pressableProps}>
+      <AppText variant={textVariant} color={color}>
+        {label}
+      </AppText>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm
+  }
+});

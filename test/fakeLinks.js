@@ -1,0 +1,3 @@
+export function createFakeLinks() {
+  return { openSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) };
+}

@@ -1,0 +1,38 @@
+import { format } from 'node:util';
+import i18n from '../../i18n';
+import { resetAppState, setWindowSize, WINDOW_SIZES } from './device';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./MockModal'));
+
+// Jest has no layout engine, so onLayout never fires.
+jest.mock('../../hooks/useMeasuredSize', () => {
+  const size = { width: 360, height: 160 };
+  return () => [size, undefined];
+});
+
+i18n.options.saveMissing = true;
+i18n.on('missingKey', (_languages, _namespace, key) => console.error(`Missing string: ${key}`));
+
+let consoleMessages;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) });
+  resetAppState();
+  setWindowSize(WINDOW_SIZES.phone);
+  consoleMessages = [];
+  const recordMessage = (...values) => consoleMessages.push(format(...values));
+  jest.spyOn(console, 'error').mockImplementation(recordMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordMessage);
+});
+
+// Any warning or error on the console fails the test that caused it.
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});
