@@ -20,6 +20,7 @@ export const MIN_SPEED = 1;
 export const MAX_SPEED = 10;
 export const MAX_CHARACTER_COUNT = 500;
 export const MAX_LINE_COUNT = 4;
+export const MAX_SIGN_NAME_LENGTH = 40;
 
 /** Every field of a Sign that affects how its text is drawn. */
 export const DEFAULT_SIGN_STYLE = {

@@ -1,10 +1,8 @@
+import { createSignStore } from '../stores/signStore';
+
 export default {
-  // { name, component, labelKey, icon }, or null
   tab: null,
-  // [{ name, component, options }]
   screens: [],
-  // ({ repository, createId }) => ({ storeName: store })
-  createStores: () => ({}),
-  // Hooks called once inside the NavigationContainer, for the app's whole life.
+  createStores: (dependencies) => ({ signs: createSignStore(dependencies) }),
   rootHooks: []
 };

@@ -1,0 +1,66 @@
+import { createStore } from 'zustand';
+import { DEFAULT_SIGN_STYLE } from '../constants/sign';
+import { applySignChanges, deriveSignName } from '../libs/signs/signName';
+import { signSchema } from '../libs/signs/signSchema';
+import { createStoreHook } from './storeContext';
+
+function sortByNewestEdit(signs) {
+  return [...signs].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+}
+
+/** `signs` is ordered by `updatedAt`, newest first. Actions that save a sign return it. */
+export function createSignStore({ repository, createId }) {
+  const collection = repository.openCollection('sign', signSchema);
+
+  return createStore((set, get) => {
+    const findSign = (id) => get().signs.find((sign) => sign.id === id);
+    const getOtherSigns = (id) => get().signs.filter((sign) => sign.id !== id);
+
+    function saveAsNewest(sign) {
+      set({ signs: [sign, ...getOtherSigns(sign.id)] });
+      collection.saveValue(sign);
+      return sign;
+    }
+
+    return {
+      signs: sortByNewestEdit(collection.storedValues),
+
+      /** `fields` needs valid `lines`; every other field has a default. */
+      createSign(fields) {
+        const createdAt = new Date().toISOString();
+        return saveAsNewest({
+          ...DEFAULT_SIGN_STYLE,
+          name: deriveSignName(fields.lines),
+          templateId: null,
+          ...fields,
+          id: createId(),
+          createdAt,
+          updatedAt: createdAt
+        });
+      },
+
+      updateSign(id, changes) {
+        const updatedAt = new Date().toISOString();
+        return saveAsNewest({ ...applySignChanges(findSign(id), changes), updatedAt });
+      },
+
+      /** Changes `lines` without counting as an edit: `updatedAt` and the order stay. */
+      replaceSignLines(id, lines) {
+        const changedSign = applySignChanges(findSign(id), { lines });
+        set({ signs: get().signs.map((sign) => (sign.id === id ? changedSign : sign)) });
+        collection.saveValue(changedSign);
+      },
+
+      duplicateSign(id, name) {
+        return get().createSign({ ...findSign(id), name });
+      },
+
+      deleteSign(id) {
+        set({ signs: getOtherSigns(id) });
+        collection.removeValue(id);
+      }
+    };
+  });
+}
+
+export const useSignStore = createStoreHook('signs');
