@@ -1,3 +1,10 @@
+/** Collects each tracked event in `events` as `{ name, props }`. */
 export function createFakeAnalytics() {
-  return {};
+  const events = [];
+  return {
+    events,
+    track(name, props) {
+      events.push({ name, props });
+    }
+  };
 }

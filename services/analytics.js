@@ -1,1 +1,4 @@
-export default {};
+// Dotglow has no analytics endpoint, so the live sink discards every event.
+export default {
+  track() {}
+};

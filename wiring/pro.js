@@ -1,5 +1,9 @@
 import { ROUTES } from '../constants/routes';
+import useEntitlementSync from '../hooks/pro/useEntitlementSync';
+import useLaunchEvent from '../hooks/useLaunchEvent';
 import SettingsScreen from '../screens/SettingsScreen';
+import { createEntitlementStore } from '../stores/entitlementStore';
+import { createInstallIdStore } from '../stores/installIdStore';
 
 export default {
   tab: {
@@ -9,6 +13,9 @@ export default {
     icon: 'cog-outline'
   },
   screens: [],
-  createStores: () => ({}),
-  rootHooks: []
+  createStores: (dependencies) => ({
+    entitlement: createEntitlementStore(dependencies),
+    installId: createInstallIdStore(dependencies)
+  }),
+  rootHooks: [useEntitlementSync, useLaunchEvent]
 };
