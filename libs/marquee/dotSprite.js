@@ -19,7 +19,7 @@ const BASE_STYLE = {
   coreRadius: 0.21,
   coreOpacity: 0.6,
   bloomOpacity: 0.35,
-  spillOpacity: 0.36
+  spillOpacity: 0.28
 };
 
 const STYLE_DEFINITIONS = {
@@ -27,17 +27,17 @@ const STYLE_DEFINITIONS = {
   square: { getDistance: createRoundedSquare(0.39, 0.11), coreRadius: 0.25, coreOpacity: 0.5 },
   diamond: { getDistance: createDiamond(0.49), coreRadius: 0.18 },
   neon: {
-    getDistance: createRing(NEON_RING_RADIUS, 0.18),
+    getDistance: createRing(NEON_RING_RADIUS, 0.21),
     getCoreDistance: createRing(NEON_RING_RADIUS, 0),
     coreRadius: 0.045,
-    coreOpacity: 0.5,
-    spillOpacity: 0.26
+    coreOpacity: 0.4,
+    spillOpacity: 0.22
   },
   pixel: {
     getDistance: createRoundedSquare(0.475, 0),
     coreOpacity: 0,
     bloomOpacity: 0,
-    spillOpacity: 0.2
+    spillOpacity: 0.15
   },
   retro: {
     getDistance: createCircle(0.38),
@@ -45,10 +45,10 @@ const STYLE_DEFINITIONS = {
     coreRadius: 0.25,
     coreOpacity: 1,
     bloomOpacity: 0.7,
-    spillOpacity: 0.48
+    spillOpacity: 0.36
   },
-  star: { getDistance: createStar(0.52, 0.26), coreRadius: 0.17, spillOpacity: 0.3 },
-  heart: { getDistance: createHeart(0.46), coreOpacity: 0.5, spillOpacity: 0.32 }
+  star: { getDistance: createStar(0.52, 0.26), coreRadius: 0.17, spillOpacity: 0.24 },
+  heart: { getDistance: createHeart(0.46), coreOpacity: 0.5, spillOpacity: 0.24 }
 };
 
 function clampToUnit(value) {

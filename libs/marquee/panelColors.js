@@ -4,9 +4,9 @@ import { GRADIENT_STOPS } from '../../constants/gradients';
 /** WCAG's minimum contrast ratio for large text. */
 const MIN_CONTRAST = 3;
 const LIGHTNESS_STEP_PERCENT = 3;
-const UNLIT_MIX_PERCENT = 8;
-/** A white core and a bloom wash out dots on a light background, so both are weakened there. */
-const LIGHT_BACKGROUND_GLOW = 0.35;
+const DARK_PANEL = { unlitTint: 'white', unlitTintPercent: 7, glow: 1 };
+/** A white core and a bloom wash out dots on a light background, so `glow` is weaker there. */
+const LIGHT_PANEL = { unlitTint: 'black', unlitTintPercent: 5, glow: 0.35 };
 
 function hasContrast(color, background) {
   return tinycolor.readability(color, background) >= MIN_CONTRAST;
@@ -54,11 +54,11 @@ function computeColumnColors({ colorMode, color, gradient }, background, columnC
  */
 export function computePanelColors(sign, columnCount) {
   const background = tinycolor(sign.bgColor);
-  const isDark = background.isDark();
+  const { unlitTint, unlitTintPercent, glow } = background.isDark() ? DARK_PANEL : LIGHT_PANEL;
   return {
     background: toChannels(background),
-    unlit: toChannels(tinycolor.mix(background, isDark ? 'white' : 'black', UNLIT_MIX_PERCENT)),
+    unlit: toChannels(tinycolor.mix(background, unlitTint, unlitTintPercent)),
     columns: computeColumnColors(sign, background, columnCount),
-    glow: isDark ? 1 : LIGHT_BACKGROUND_GLOW
+    glow
   };
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 import { getEffectiveDirection, isVerticalDirection } from './motion';
 import { shapeText } from './shaping';
-import { composeTextBlock } from './textBlock';
+import { composeTextBlock, measureTextHeight } from './textBlock';
 import { measureCells, splitWords } from './wrapping';
 
 const ROW_COUNTS = { small: 19, medium: 15, large: 11 };
@@ -28,22 +28,19 @@ function countWrappingColumns(paragraphs, scale) {
 }
 
 function fitStillGrid(paragraphs, aspectRatio) {
-  const getGrid = (columnCount) => fitGrid(aspectRatio, columnCount, 1);
-  const measureText = (columnCount) => composeTextBlock(paragraphs, columnCount);
-  const fitsHeight = (columnCount) =>
-    measureText(columnCount).height + MARGIN <= getGrid(columnCount).rowCount;
+  const countRequiredRows = (columnCount) => measureTextHeight(paragraphs, columnCount) + MARGIN;
 
   // Binary search: a wider grid has more rows, and its text has fewer lines.
   let low = countWrappingColumns(paragraphs, 1);
-  let high = Math.ceil((measureText(low).height + MARGIN) * aspectRatio);
+  let high = Math.ceil(countRequiredRows(low) * aspectRatio);
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (fitsHeight(middle)) high = middle;
+    if (countRequiredRows(middle) <= middle / aspectRatio) high = middle;
     else low = middle + 1;
   }
 
-  const columnCount = Math.max(low, measureText(low).width + MARGIN);
-  return fitGrid(aspectRatio, columnCount, measureText(columnCount).height + MARGIN);
+  const columnCount = Math.max(low, composeTextBlock(paragraphs, low).width + MARGIN);
+  return fitGrid(aspectRatio, columnCount, countRequiredRows(columnCount));
 }
 
 /**
@@ -60,7 +57,7 @@ export function computePanelGrid(sign, { width, height, patterns = [] }) {
   const baseColumnCount = aspectRatio > 1 ? MIN_LANDSCAPE_COLUMN_COUNT : MIN_PORTRAIT_COLUMN_COUNT;
   const isVertical = isVerticalDirection(getEffectiveDirection({ lines: paragraphs, direction }));
   const wrappingColumnCount = isVertical ? countWrappingColumns(paragraphs, scale) : 0;
-  const lineHeights = composeTextBlock(paragraphs, Infinity).lines.map((line) => line.height);
+  const lineHeights = paragraphs.map((paragraph) => measureTextHeight([paragraph], Infinity));
   return fitGrid(
     aspectRatio,
     Math.max(Math.round(baseColumnCount * scale), wrappingColumnCount),

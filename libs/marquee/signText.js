@@ -6,6 +6,8 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 // they are part of emoji sequences and of Persian and Indic spelling.
 const INVISIBLE_CHARACTERS =
   /[\0-\b\x0E-\x1F\x7F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]/g;
+// Joiners and variation selectors that follow no character, as a deleted emoji can leave behind.
+const ORPHANED_MODIFIERS = /(^|\s)[\uFE0E\uFE0F\u200C\u200D]+/g;
 
 /**
  * Converts typed or pasted `text` to a Sign's `lines`: in NFC, with a plain space for each other
@@ -14,6 +16,7 @@ const INVISIBLE_CHARACTERS =
 export function parseSignText(text) {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(ORPHANED_MODIFIERS, '$1')
     .normalize('NFC')
     .trim()
     .split(LINE_BREAK)

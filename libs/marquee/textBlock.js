@@ -3,6 +3,7 @@ import { CAPITAL_ROW_MASK } from './glyphs';
 import { GLYPH_GAP, wrapCells } from './wrapping';
 
 const LINE_GAP = 2;
+const GAP_COLUMNS = new Array(GLYPH_GAP).fill(0);
 
 export const MAX_BRIGHTNESS = 255;
 
@@ -15,22 +16,34 @@ function findLowestBit(mask) {
 }
 
 /** A line is as tall as the capitals, plus the rows that its accents and descenders light. */
-function composeLine(cells) {
-  const columns = [];
+function measureLineRows(cells) {
   let rowMask = CAPITAL_ROW_MASK;
   for (const { glyph } of cells) {
-    for (let index = 0; index < glyph.length + GLYPH_GAP; index++) {
-      const column = glyph[index] ?? 0;
-      columns.push(column);
-      rowMask |= column;
-    }
+    for (let index = 0; index < glyph.length; index++) rowMask |= glyph[index];
   }
   const topRow = findLowestBit(rowMask);
+  return { topRow, height: findHighestBit(rowMask) - topRow + 1 };
+}
+
+/** Unlit columns at either end are left out, so that a line is centred on its lit dots. */
+function composeLine(cells) {
+  const columns = [];
+  for (const { glyph } of cells) columns.push(...glyph, ...GAP_COLUMNS);
   return {
-    columns: columns.slice(columns.findIndex(Boolean), columns.findLastIndex(Boolean) + 1),
-    topRow,
-    height: findHighestBit(rowMask) - topRow + 1
+    ...measureLineRows(cells),
+    columns: columns.slice(columns.findIndex(Boolean), columns.findLastIndex(Boolean) + 1)
   };
+}
+
+function sumLineHeights(lines) {
+  return lines.reduce((height, line) => height + LINE_GAP + line.height, -LINE_GAP);
+}
+
+/** Returns the `height` that `composeTextBlock` would give, at a fraction of its cost. */
+export function measureTextHeight(paragraphs, maxWidth) {
+  return sumLineHeights(
+    paragraphs.flatMap(({ cells }) => wrapCells(cells, maxWidth).map(measureLineRows))
+  );
 }
 
 /** Wraps shaped `paragraphs` at `maxWidth` columns. Returns `{ lines, width, height }`. */
@@ -43,7 +56,7 @@ export function composeTextBlock(paragraphs, maxWidth) {
   return {
     lines,
     width: Math.max(...lines.map(({ columns }) => columns.length)),
-    height: lines.reduce((height, line) => height + LINE_GAP + line.height, -LINE_GAP)
+    height: sumLineHeights(lines)
   };
 }
 

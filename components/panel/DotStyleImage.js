@@ -1,0 +1,35 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { renderStillImage } from '../../hooks/panel/stillImage';
+import useStillImage from '../../hooks/panel/useStillImage';
+
+const SAMPLE = {
+  frame: new Uint8Array(6).fill(255),
+  columnCount: 3,
+  rowCount: 2,
+  width: 57,
+  height: 38
+};
+
+/** A decorative still picture of 3×2 lit dots of `dotStyle`. */
+export default function DotStyleImage({ dotStyle, color = COLORS.accent, style }) {
+  // With every dot lit, the spill would show as a rectangle on the tile.
+  const appearance = {
+    dotStyle,
+    colorMode: 'solid',
+    color,
+    bgColor: COLORS.surface,
+    hasSpill: false
+  };
+  const uri = useStillImage(JSON.stringify(appearance), () => renderStillImage(appearance, SAMPLE));
+
+  return (
+    <View aria-hidden style={[styles.container, style]}>
+      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: SAMPLE.width, height: SAMPLE.height }
+});

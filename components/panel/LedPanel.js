@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
+import useMeasuredSize from '../../hooks/useMeasuredSize';
+import useIsScreenActive from '../../hooks/useIsScreenActive';
+import PanelCanvas from './PanelCanvas';
+
+/**
+ * Plays `sign` on a dot grid that fills the box given by `style`. `sign` needs only `lines`. The
+ * grid follows the sign's text size, unless `rowCount`, or `rowCount` and `columnCount`, fix it.
+ */
+export default function LedPanel({
+  sign,
+  patterns,
+  isPaused = false,
+  rowCount,
+  columnCount,
+  style
+}) {
+  const [size, handleLayout] = useMeasuredSize();
+  const isScreenActive = useIsScreenActive();
+  const styledSign = { ...DEFAULT_SIGN_STYLE, ...sign };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={sign.lines.join(' ')}
+      onLayout={handleLayout}
+      style={[styles.panel, { backgroundColor: styledSign.bgColor }, style]}
+    >
+      {size && (
+        <PanelCanvas
+          sign={styledSign}
+          patterns={patterns}
+          box={{ ...size, rowCount, columnCount }}
+          isPlaying={isScreenActive && !isPaused}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { overflow: 'hidden' }
+});

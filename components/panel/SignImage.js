@@ -1,0 +1,45 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
+import { renderStillImage } from '../../hooks/panel/stillImage';
+import useMeasuredSize from '../../hooks/useMeasuredSize';
+import useStillImage from '../../hooks/panel/useStillImage';
+import { computeFrame } from '../../libs/marquee/frame';
+import { layoutThumbnail, serializePanelSpec } from '../../libs/marquee/panelSpec';
+
+/** A cached still picture of `sign` that fills the box given by `style`. */
+export default function SignImage({ sign, patterns, style }) {
+  const [size, handleLayout] = useMeasuredSize();
+  const { dotStyle, colorMode, color, gradient, bgColor } = { ...DEFAULT_SIGN_STYLE, ...sign };
+  const appearance = { dotStyle, colorMode, color, gradient, bgColor };
+  const specJson = size && serializePanelSpec({ sign, patterns, box: size });
+
+  const uri = useStillImage(specJson && specJson + JSON.stringify(appearance), () => {
+    const layout = layoutThumbnail(JSON.parse(specJson));
+    const frame = computeFrame(layout, { scrollOffset: 0, elapsedMs: 0 });
+    const { columnCount, rowCount } = layout;
+    return renderStillImage(appearance, { frame, columnCount, rowCount, ...size });
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={sign.lines.join(' ')}
+      onLayout={handleLayout}
+      style={[styles.container, { backgroundColor: bgColor }, style]}
+    >
+      {uri && (
+        <Image
+          source={{ uri }}
+          resizeMode="stretch"
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' }
+});

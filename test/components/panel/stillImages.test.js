@@ -1,0 +1,68 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { act, render, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import DotStyleImage from '../../../components/panel/DotStyleImage';
+import SignImage from '../../../components/panel/SignImage';
+
+function getImageUri() {
+  return screen.UNSAFE_queryByType(Image)?.props.source.uri;
+}
+
+function waitForRendering() {
+  return act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+/** Returns the colour at a relative position, each channel rounded to 0 or 1. */
+function readColor(relativeX, relativeY) {
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(getImageUri().split(',')[1]));
+  const pixel = image.readPixels(
+    Math.floor(image.width() * relativeX),
+    Math.floor(image.height() * relativeY),
+    { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }
+  );
+  return Array.from(pixel.subarray(0, 3), (value) => Math.round(value / 255));
+}
+
+describe('SignImage', () => {
+  it('is an image whose label is its text', () => {
+    render(<SignImage sign={{ lines: ['GO', 'TEAM'] }} />);
+    expect(screen.getByRole('img', { name: 'GO TEAM' })).toBeOnTheScreen();
+  });
+
+  it('draws the text in its colour on its background', async () => {
+    render(
+      <SignImage sign={{ lines: ['❤'], dotStyle: 'pixel', color: '#FFFF00', bgColor: '#0000FF' }} />
+    );
+    await waitForRendering();
+    expect([readColor(0.5, 0.5), readColor(0.1, 0.5)]).toEqual([
+      [1, 1, 0],
+      [0, 0, 1]
+    ]);
+  });
+
+  it('shows a cached picture in its first render', async () => {
+    render(<SignImage sign={{ lines: ['CACHED'] }} />);
+    await waitForRendering();
+    screen.unmount();
+    render(<SignImage sign={{ lines: ['CACHED'] }} />);
+    expect(getImageUri()).toMatch(/^data:image\/jpeg/);
+  });
+
+  it('renders no picture for a view that unmounts first', async () => {
+    render(<SignImage sign={{ lines: ['SKIPPED'] }} />);
+    screen.unmount();
+    await waitForRendering();
+    render(<SignImage sign={{ lines: ['SKIPPED'] }} />);
+    expect(getImageUri()).toBeUndefined();
+  });
+});
+
+describe('DotStyleImage', () => {
+  it('follows a change of colour', async () => {
+    render(<DotStyleImage dotStyle="pixel" color="#FF0000" />);
+    await waitForRendering();
+    screen.rerender(<DotStyleImage dotStyle="pixel" color="#00FF00" />);
+    await waitForRendering();
+    expect(readColor(0.5, 0.25)).toEqual([0, 1, 0]);
+  });
+});
