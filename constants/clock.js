@@ -1,0 +1,15 @@
+import { LED_COLORS } from './theme';
+
+export const CLOCK_SEGMENTS = ['clock', 'countdown', 'stopwatch'];
+
+export const DEFAULT_DIGIT_COLORS = {
+  clock: LED_COLORS.red,
+  countdown: LED_COLORS.orange,
+  stopwatch: LED_COLORS.green
+};
+
+export const DEFAULT_COUNTDOWN_MINUTES = 5;
+export const COUNTDOWN_PRESET_MINUTES = [1, 3, 5, 10, 30];
+
+/** About every second display frame, and coprime with ten hundredths so that every digit shows. */
+export const STOPWATCH_TICK_MS = 30;

@@ -1,0 +1,35 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+function padTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
+export function splitDuration(durationMs) {
+  return {
+    hours: Math.floor(durationMs / HOUR_MS),
+    minutes: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
+    seconds: Math.floor((durationMs % MINUTE_MS) / SECOND_MS)
+  };
+}
+
+export function roundUpToSecond(timeMs) {
+  return Math.ceil(timeMs / SECOND_MS) * SECOND_MS;
+}
+
+/** Returns 'mm:ss', or 'h:mm:ss' from one hour. Fractions of a second are dropped. */
+export function formatDuration(durationMs) {
+  const { hours, minutes, seconds } = splitDuration(durationMs);
+  const text = `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+  return hours > 0 ? `${hours}:${text}` : text;
+}
+
+export function formatHundredths(durationMs) {
+  return padTwoDigits(Math.floor((durationMs % SECOND_MS) / 10));
+}
+
+/** Returns formatDuration's text with hundredths of a second, such as '01:10.42'. */
+export function formatPreciseDuration(durationMs) {
+  return `${formatDuration(durationMs)}.${formatHundredths(durationMs)}`;
+}
