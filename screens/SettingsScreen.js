@@ -1,38 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/common/Screen';
-import ScrollBody from '../components/common/ScrollBody';
-import Section from '../components/common/Section';
-import SwitchRow from '../components/common/SwitchRow';
 import TabHeader from '../components/common/TabHeader';
-import { useSettingsStore } from '../stores/settingsStore';
+import SettingsList from '../components/settings/SettingsList';
+import TabletSettings from '../components/settings/TabletSettings';
+import useWindowLayout from '../hooks/useWindowLayout';
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { settings, updateSettings } = useSettingsStore();
+  const { isTablet, isLandscape } = useWindowLayout();
 
   return (
     <Screen header={<TabHeader title={t('settings.title')} />}>
-      <ScrollBody>
-        <Section label={t('settings.display')}>
-          <RowGroup>
-            <SwitchRow
-              icon="white-balance-sunny"
-              label={t('settings.keepAwake')}
-              description={t('settings.keepAwakeDescription')}
-              value={settings.keepAwake}
-              onChange={(keepAwake) => updateSettings({ keepAwake })}
-            />
-            <SwitchRow
-              icon="vibrate"
-              label={t('settings.shakeSwitch')}
-              description={t('settings.shakeSwitchDescription')}
-              value={settings.shakeSwitch}
-              onChange={(shakeSwitch) => updateSettings({ shakeSwitch })}
-            />
-          </RowGroup>
-        </Section>
-      </ScrollBody>
+      {isTablet ? (
+        <TabletSettings />
+      ) : (
+        <SettingsList columnCount={isLandscape ? 2 : 1} onOpenPage={navigation.navigate} />
+      )}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export default function useProGate() {
   const runWithFeature = useCallback(
     (feature, action) => {
       const entitlementState = stores.entitlement.getState();
-      const signCount = stores.signs?.getState().signs.length;
+      const signCount = stores.signs.getState().signs.length;
       if (canUseFeature(feature, { isPro: entitlementState.isPro, signCount })) {
         action();
       } else {

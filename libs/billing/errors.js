@@ -1,6 +1,7 @@
 /** Why a billing call produced no result. */
 export const BILLING_FAILURES = {
   cancelled: 'cancelled',
+  nothingToRestore: 'nothingToRestore',
   pending: 'pending',
   refused: 'refused',
   suspended: 'suspended',

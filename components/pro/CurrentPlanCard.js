@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+
+export default function CurrentPlanCard({ productType }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Icon name="check-decagram" size={32} color={COLORS.pro} />
+      <AppText role="heading" variant="header" style={styles.centered}>
+        {t('pro.currentPlan', { name: t(`pro.products.${productType}.name`) })}
+      </AppText>
+      <AppText variant="caption" color={COLORS.secondaryText} style={styles.centered}>
+        {t(`pro.products.${productType}.terms`)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACING.xs },
+  centered: { textAlign: 'center' }
+});

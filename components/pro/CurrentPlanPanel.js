@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { showMessage } from 'react-native-flash-message';
+import useServices from '../../hooks/useServices';
+import { isSubscription } from '../../libs/entitlement/entitlement';
+import { useEntitlementStore } from '../../stores/entitlementStore';
+import Button from '../common/Button';
+import CurrentPlanCard from './CurrentPlanCard';
+import PlanPanel from './PlanPanel';
+
+/** Replaces the offers for a Pro user, who must not be able to buy a second plan. */
+export default function CurrentPlanPanel({ onDone }) {
+  const { t } = useTranslation();
+  const { billing, links } = useServices();
+  const entitlement = useEntitlementStore((state) => state.entitlement);
+
+  function openSubscriptions() {
+    links
+      .openUrl(billing.manageSubscriptionsUrl)
+      .catch(() => showMessage({ message: t('pro.manageFailed'), type: 'warning' }));
+  }
+
+  const buttonProps = isSubscription(entitlement)
+    ? { label: t('pro.manage'), icon: 'open-in-new', onPress: openSubscriptions }
+    : { label: t('common.done'), onPress: onDone };
+
+  return (
+    <PlanPanel button={<Button {...buttonProps} />}>
+      <CurrentPlanCard productType={entitlement.productType} />
+    </PlanPanel>
+  );
+}

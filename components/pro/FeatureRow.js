@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
+import { applyOpacity } from '../../libs/color/colors';
+import AppText from '../common/AppText';
+
+export default function FeatureRow({
+  label,
+  freeCell,
+  proCell,
+  isHighlighted = false,
+  style,
+  ...viewProps
+}) {
+  return (
+    <View style={[styles.row, isHighlighted && styles.highlightedRow, style]} {...viewProps}>
+      {isHighlighted && <View style={styles.marker} />}
+      <AppText variant={isHighlighted ? 'bodyStrong' : 'body'} style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.freeCell}>{freeCell}</View>
+      <View style={styles.proCell}>{proCell}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 28,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs
+  },
+  highlightedRow: { backgroundColor: applyOpacity(COLORS.accent, 0.16) },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 3,
+    backgroundColor: COLORS.accent
+  },
+  label: { flex: 3 },
+  freeCell: { flex: 1, alignItems: 'center' },
+  proCell: { flex: 2, alignItems: 'center' }
+});

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FREE_SIGN_LIMIT, PRO_FEATURES } from '../../constants/pro';
+import { COLORS } from '../../constants/theme';
+import Card from '../common/Card';
+import ProBadge from '../common/ProBadge';
+import FeatureRow from './FeatureRow';
+import FeatureValue from './FeatureValue';
+
+function getTierValues(feature, t) {
+  if (feature === PRO_FEATURES.unlimitedSigns) {
+    return { free: String(FREE_SIGN_LIMIT), pro: t('pro.table.unlimited') };
+  }
+  if (feature === PRO_FEATURES.highResolution) return { free: '480', pro: '1080' };
+  return { free: false, pro: true };
+}
+
+/** Compares Free with Pro. The rows grow to fill the available height. */
+export default function FeatureTable({ highlightedFeature }) {
+  const { t } = useTranslation();
+
+  function renderRow(feature) {
+    const label = t(`pro.features.${feature}`);
+    const { free, pro } = getTierValues(feature, t);
+    const summary = t(free ? 'pro.table.limitedRow' : 'pro.table.proOnlyRow', { label, free, pro });
+    const isHighlighted = feature === highlightedFeature;
+    return (
+      <FeatureRow
+        key={feature}
+        accessible
+        role="listitem"
+        aria-label={isHighlighted ? t('pro.table.highlightedRow', { summary }) : summary}
+        label={label}
+        freeCell={<FeatureValue value={free} />}
+        proCell={<FeatureValue value={pro} isEmphasized />}
+        isHighlighted={isHighlighted}
+        style={styles.divider}
+      />
+    );
+  }
+
+  return (
+    <Card role="list" style={styles.table}>
+      <FeatureRow
+        aria-hidden
+        freeCell={<FeatureValue value={t('pro.table.free')} />}
+        proCell={<ProBadge />}
+      />
+      {Object.values(PRO_FEATURES).map(renderRow)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexGrow: 1, overflow: 'hidden', padding: 0 },
+  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.border }
+});

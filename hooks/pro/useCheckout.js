@@ -1,0 +1,37 @@
+import { BILLING_FAILURES, BillingError } from '../../libs/billing/errors';
+import { useEntitlementStore } from '../../stores/entitlementStore';
+import useAnalytics from '../useAnalytics';
+import useServices from '../useServices';
+import useBillingRequest from './useBillingRequest';
+
+/**
+ * `request` is the latest 'purchase' or 'restore', as in useBillingRequest. Its entitlement is
+ * granted even if it arrives after the timeout or after the calling component has unmounted.
+ */
+export default function useCheckout() {
+  const { billing } = useServices();
+  const trackEvent = useAnalytics();
+  const grantEntitlement = useEntitlementStore((state) => state.grantEntitlement);
+  const [request, startRequest] = useBillingRequest();
+
+  function purchaseProduct(productType) {
+    startRequest('purchase', async () => {
+      const entitlement = await billing.purchase(productType);
+      grantEntitlement(entitlement);
+      trackEvent('pro_purchased', { productType: entitlement.productType });
+      return entitlement;
+    });
+  }
+
+  function restorePurchases() {
+    startRequest('restore', async () => {
+      const entitlement = await billing.restore();
+      if (entitlement === null) throw new BillingError(BILLING_FAILURES.nothingToRestore);
+      grantEntitlement(entitlement);
+      trackEvent('pro_restored', { productType: entitlement.productType });
+      return entitlement;
+    });
+  }
+
+  return { request, purchaseProduct, restorePurchases };
+}
