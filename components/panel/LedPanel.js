@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import useIsScreenActive from '../../hooks/useIsScreenActive';
 import PanelCanvas from './PanelCanvas';
+import PanelContainer from './PanelContainer';
 
 /**
  * Plays `sign` on a dot grid that fills the box given by `style`. `sign` needs only `lines`. The
@@ -21,13 +21,7 @@ export default function LedPanel({
   const styledSign = { ...DEFAULT_SIGN_STYLE, ...sign };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={sign.lines.join(' ')}
-      onLayout={handleLayout}
-      style={[styles.panel, { backgroundColor: styledSign.bgColor }, style]}
-    >
+    <PanelContainer sign={styledSign} onLayout={handleLayout} style={style}>
       {size && (
         <PanelCanvas
           sign={styledSign}
@@ -36,10 +30,6 @@ export default function LedPanel({
           isPlaying={isScreenActive && !isPaused}
         />
       )}
-    </View>
+    </PanelContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { overflow: 'hidden' }
-});

@@ -1,15 +1,17 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 import { renderStillImage } from '../../hooks/panel/stillImage';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import useStillImage from '../../hooks/panel/useStillImage';
 import { computeFrame } from '../../libs/marquee/frame';
 import { layoutThumbnail, serializePanelSpec } from '../../libs/marquee/panelSpec';
+import PanelContainer from './PanelContainer';
 
 /** A cached still picture of `sign` that fills the box given by `style`. */
 export default function SignImage({ sign, patterns, style }) {
   const [size, handleLayout] = useMeasuredSize();
-  const { dotStyle, colorMode, color, gradient, bgColor } = { ...DEFAULT_SIGN_STYLE, ...sign };
+  const styledSign = { ...DEFAULT_SIGN_STYLE, ...sign };
+  const { dotStyle, colorMode, color, gradient, bgColor } = styledSign;
   const appearance = { dotStyle, colorMode, color, gradient, bgColor };
   const specJson = size && serializePanelSpec({ sign, patterns, box: size });
 
@@ -21,13 +23,7 @@ export default function SignImage({ sign, patterns, style }) {
   });
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={sign.lines.join(' ')}
-      onLayout={handleLayout}
-      style={[styles.container, { backgroundColor: bgColor }, style]}
-    >
+    <PanelContainer sign={styledSign} onLayout={handleLayout} style={style}>
       {uri && (
         <Image
           source={{ uri }}
@@ -36,10 +32,6 @@ export default function SignImage({ sign, patterns, style }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-    </View>
+    </PanelContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { overflow: 'hidden' }
-});
