@@ -3,6 +3,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { addYears } from 'date-fns/addYears';
 import { PRODUCT_IDS, PRODUCT_TYPES } from '../../constants/pro';
 import { FREE_ENTITLEMENT } from '../entitlement/entitlement';
+import { BILLING_FAILURES, BillingError } from './errors';
 
 const PERIOD_ADDERS = { weekly: addWeeks, monthly: addMonths, yearly: addYears };
 
@@ -36,4 +37,18 @@ export function createEntitlement(purchases, nowMs) {
 
   const expiresAt = getExpiresAt(productType, findPurchase(productType), nowMs);
   return { pro: true, productType, expiresAt, lastCheckedAt };
+}
+
+/**
+ * Returns the Pro entitlement that `purchases` grant, or null if there is nothing to grant. Throws
+ * for a pending or suspended purchase, which grants nothing now but can still charge the user.
+ */
+export function findProEntitlement(purchases, nowMs) {
+  const entitlement = createEntitlement(purchases, nowMs);
+  if (entitlement.pro) return entitlement;
+
+  const states = purchases.map(({ state }) => state);
+  if (states.includes('pending')) throw new BillingError(BILLING_FAILURES.pending);
+  if (states.includes('suspended')) throw new BillingError(BILLING_FAILURES.suspended);
+  return null;
 }
