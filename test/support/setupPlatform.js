@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { cleanup } from '@testing-library/react-native';
 import i18n from '../../i18n';
 import { resetAppState, setWindowSize, WINDOW_SIZES } from './device';
 
@@ -17,6 +18,9 @@ jest.mock('../../hooks/useMeasuredSize', () => {
   return () => [size, undefined];
 });
 
+// Without a GPU, each still picture takes over 100 ms to render.
+jest.mock('../../hooks/panel/stillImage', () => ({ renderStillImage: () => 'data:image/jpeg,' }));
+
 i18n.options.saveMissing = true;
 i18n.on('missingKey', (_languages, _namespace, key) => console.error(`Missing string: ${key}`));
 
@@ -32,7 +36,10 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(recordMessage);
 });
 
-// Any warning or error on the console fails the test that caused it.
-afterEach(() => {
+afterEach(async () => {
+  cleanup();
+  // Reanimated's queue stalls if the next test's fake clock discards a frame that it has requested.
+  await jest.advanceTimersByTimeAsync(100);
+  // Any warning or error on the console fails the test that caused it.
   expect(consoleMessages).toEqual([]);
 });

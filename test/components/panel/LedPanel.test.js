@@ -40,9 +40,6 @@ function getBarColumn() {
   return frame.findIndex(Boolean) % COLUMN_COUNT;
 }
 
-// Reanimated's queue stalls if the next test's fake clock discards a frame that it has requested.
-afterEach(() => advanceTime(100));
-
 it('is an image whose label is its text', () => {
   render(createPanel({ sign: { lines: ['GO', 'TEAM'] } }));
   expect(screen.getByRole('img', { name: 'GO TEAM' })).toBeOnTheScreen();

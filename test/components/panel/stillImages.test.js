@@ -4,6 +4,8 @@ import { Image } from 'react-native';
 import DotStyleImage from '../../../components/panel/DotStyleImage';
 import SignImage from '../../../components/panel/SignImage';
 
+jest.unmock('../../../hooks/panel/stillImage');
+
 function getImageUri() {
   return screen.UNSAFE_queryByType(Image)?.props.source.uri;
 }
