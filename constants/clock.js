@@ -9,7 +9,7 @@ export const DEFAULT_DIGIT_COLORS = {
 };
 
 export const DEFAULT_COUNTDOWN_MINUTES = 5;
-export const COUNTDOWN_PRESET_MINUTES = [1, 3, 5, 10, 30];
+export const COUNTDOWN_PRESET_MINUTES = [1, 5, 10, 30];
 
-/** About every second display frame, and coprime with ten hundredths so that every digit shows. */
+/** About two display frames. A step of 3 hundredths takes the last digit through all ten values. */
 export const STOPWATCH_TICK_MS = 30;

@@ -1,10 +1,22 @@
+import { ROUTES } from '../constants/routes';
+import useCountdownAlert from '../hooks/clock/useCountdownAlert';
+import useCountdownNotification from '../hooks/clock/useCountdownNotification';
+import useTimerCheckpoints from '../hooks/clock/useTimerCheckpoints';
+import { FULL_SCREEN_OPTIONS } from '../navigation/screenOptions';
+import ClockDisplayScreen from '../screens/ClockDisplayScreen';
+import ClockScreen from '../screens/ClockScreen';
+import { createTimerStore } from '../stores/timerStore';
+
 export default {
-  // { name, component, labelKey, icon }, or null
-  tab: null,
-  // [{ name, component, options }]
-  screens: [],
-  // ({ repository, createId }) => ({ storeName: store })
-  createStores: () => ({}),
-  // Hooks called once inside the NavigationContainer, for the app's whole life.
-  rootHooks: []
+  tab: {
+    name: ROUTES.clock,
+    component: ClockScreen,
+    labelKey: 'clock.title',
+    icon: 'clock-outline'
+  },
+  screens: [
+    { name: ROUTES.clockDisplay, component: ClockDisplayScreen, options: FULL_SCREEN_OPTIONS }
+  ],
+  createStores: (dependencies) => ({ timer: createTimerStore(dependencies) }),
+  rootHooks: [useCountdownAlert, useCountdownNotification, useTimerCheckpoints]
 };

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import useDigitColor from '../../hooks/clock/useDigitColor';
+import Card from '../common/Card';
+import PaletteSwatches from '../common/PaletteSwatches';
+import Section from '../common/Section';
+
+export default function DigitColorSection() {
+  const { t } = useTranslation();
+  const [color, setColor] = useDigitColor();
+  return (
+    <Section label={t('clock.color')}>
+      <Card>
+        <PaletteSwatches label={t('clock.color')} color={color} onChange={setColor} />
+      </Card>
+    </Section>
+  );
+}
