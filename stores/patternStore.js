@@ -11,6 +11,10 @@ export function createPatternStore({ repository, createId }) {
 
   return createStore((set, get) => ({
     patterns: [...collection.storedValues].sort(compareNewestFirst),
+    /** The token of a pattern that the user chose, until the sign editor has inserted it. */
+    pendingToken: null,
+
+    setPendingToken: (pendingToken) => set({ pendingToken }),
 
     /** Saves `{ name, width, height, cells }` as a new pattern and returns it. */
     addPattern(fields) {
