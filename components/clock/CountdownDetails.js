@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import useDurationText from '../../hooks/clock/useDurationText';
 import useKeepAwakeSetting from '../../hooks/useKeepAwakeSetting';
+import useServices from '../../hooks/useServices';
 import { useTimerStore } from '../../stores/timerStore';
+import LinkRow from '../common/LinkRow';
 import Row from '../common/Row';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
@@ -11,6 +13,7 @@ import SegmentOptions from './SegmentOptions';
 /** The length and alert of a countdown that has been started. */
 export default function CountdownDetails() {
   const { t } = useTranslation();
+  const { notifications } = useServices();
   const durationText = useDurationText(useTimerStore((state) => state.timer.countdownTotalMs));
   const isDenied = useTimerStore((state) => state.isNotificationAllowed === false);
   useKeepAwakeSetting();
@@ -26,6 +29,14 @@ export default function CountdownDetails() {
             label={t('clock.notification.label')}
             description={t(isDenied ? 'clock.notification.off' : 'clock.notification.on')}
           />
+          {notifications.needsExactAlarmPermission && (
+            <LinkRow
+              icon="alarm"
+              label={t('clock.notification.exactAlarms')}
+              description={t('clock.notification.exactAlarmsDescription')}
+              onPress={() => notifications.openExactAlarmSettings()}
+            />
+          )}
         </RowGroup>
       </Section>
     </SegmentOptions>

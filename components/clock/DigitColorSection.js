@@ -4,13 +4,18 @@ import Card from '../common/Card';
 import PaletteSwatches from '../common/PaletteSwatches';
 import Section from '../common/Section';
 
-export default function DigitColorSection() {
+export default function DigitColorSection({ columnCount }) {
   const { t } = useTranslation();
   const [color, setColor] = useDigitColor();
   return (
     <Section label={t('clock.color')}>
       <Card>
-        <PaletteSwatches label={t('clock.color')} color={color} onChange={setColor} />
+        <PaletteSwatches
+          label={t('clock.color')}
+          color={color}
+          columnCount={columnCount}
+          onChange={setColor}
+        />
       </Card>
     </Section>
   );

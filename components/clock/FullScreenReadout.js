@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import useDigitColor from '../../hooks/clock/useDigitColor';
 import useSafeAreaPadding from '../../hooks/useSafeAreaPadding';
 import useShakeDetection from '../../hooks/useShakeDetection';
@@ -18,9 +18,12 @@ export default function FullScreenReadout({ actions, areControlsPinned, children
   const selectNextColor = () => setColor(getNextPaletteColor(color));
   useShakeDetection(selectNextColor);
 
+  // Keeps the readout's caption above the buttons.
+  const paddingBottom = safeAreaPadding.paddingBottom + (actions ? SIZES.touchTarget : 0);
+
   return (
     <FullScreenShell>
-      <View style={[styles.readout, safeAreaPadding]}>{children}</View>
+      <View style={[styles.readout, safeAreaPadding, { paddingBottom }]}>{children}</View>
       <FullScreenControls isPinned={areControlsPinned}>
         <View style={styles.controls}>
           {actions && (

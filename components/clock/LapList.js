@@ -8,13 +8,15 @@ import { useTimerStore } from '../../stores/timerStore';
 import CurrentLapRow from './CurrentLapRow';
 import LapRow from './LapRow';
 
+const TABLET_HEIGHT_FRACTION = 0.29;
+
 // The header, which is the lap in progress, is one row high.
 function getItemLayout(_rows, index) {
   return { index, length: SIZES.rowHeight, offset: (index + 1) * SIZES.rowHeight };
 }
 
 export default function LapList() {
-  const { isTablet } = useWindowLayout();
+  const { height, isTablet } = useWindowLayout();
   const laps = useTimerStore((state) => state.timer.laps);
   const rows = useMemo(() => listLapRows(laps), [laps]);
   useKeepAwakeSetting();
@@ -28,12 +30,11 @@ export default function LapList() {
       ListHeaderComponent={<CurrentLapRow number={laps.length + 1} startMs={sumLaps(laps)} />}
       windowSize={9}
       alwaysBounceVertical={false}
-      style={[styles.list, isTablet && styles.tabletList]}
+      style={[styles.list, isTablet && { height: height * TABLET_HEIGHT_FRACTION }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, borderRadius: RADII.card, backgroundColor: COLORS.surface },
-  tabletList: { height: 4.5 * SIZES.rowHeight }
+  list: { flexGrow: 0, borderRadius: RADII.card, backgroundColor: COLORS.surface }
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import useDigitColor from '../../hooks/clock/useDigitColor';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import { layoutReadout } from '../../libs/time/readoutLayout';
@@ -26,7 +26,7 @@ export default function Readout({
   return (
     <View onLayout={handleLayout} style={styles.box}>
       {layout && (
-        <View style={[styles.content, { gap: layout.gap }]}>
+        <View style={[styles.content, { gap: Math.max(SPACING.sm, layout.gap) }]}>
           <View accessible role="timer" aria-label={label}>
             <View aria-hidden style={[!layout.isStacked && styles.row, { gap: layout.gap }]}>
               {layout.lines.map((line, index) => (

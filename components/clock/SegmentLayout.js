@@ -4,19 +4,20 @@ import useWindowLayout from '../../hooks/useWindowLayout';
 import PanelFrame from '../common/PanelFrame';
 import DigitColorSection from './DigitColorSection';
 
-const PHONE_PANEL_HEIGHT_FRACTION = 0.22;
+const PHONE_PANEL_HEIGHT_FRACTION = 0.21;
 
 /**
- * Arranges a segment's `readout`, `buttons` and scrolling `children` for the window. A tablet also
- * shows the colour swatches, beside `children`.
+ * Arranges a segment's `readout`, `buttons` and scrolling `children` for the window. On a tablet
+ * `children` take their own height, and the colour swatches always show.
  */
 export default function SegmentLayout({ readout, buttons, children }) {
   const { height, isTablet, isLandscape } = useWindowLayout();
+  const flexiblePanel = <PanelFrame style={styles.fill}>{readout}</PanelFrame>;
 
-  if (isTablet) {
+  if (isTablet && isLandscape) {
     return (
       <View style={styles.body}>
-        <PanelFrame style={styles.fill}>{readout}</PanelFrame>
+        {flexiblePanel}
         <View style={styles.row}>
           <View style={styles.fill}>{children}</View>
           <View style={styles.column}>
@@ -28,11 +29,22 @@ export default function SegmentLayout({ readout, buttons, children }) {
     );
   }
 
+  if (isTablet) {
+    return (
+      <View style={styles.body}>
+        {flexiblePanel}
+        <View>{children}</View>
+        <DigitColorSection columnCount={8} />
+        {buttons}
+      </View>
+    );
+  }
+
   if (isLandscape) {
     return (
       <View style={[styles.body, styles.row]}>
         <View style={styles.column}>
-          <PanelFrame style={styles.fill}>{readout}</PanelFrame>
+          {flexiblePanel}
           {buttons}
         </View>
         <View style={styles.fill}>{children}</View>

@@ -198,7 +198,7 @@ describe('where exact alarms need permission', () => {
     await pressButton('Open settings');
 
     expect(notifications.openExactAlarmSettings).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText(/Alarms & reminders/)).toBeNull();
+    expect(screen.queryByText(/the alert may be late/)).toBeNull();
   });
 
   test('returning to the app schedules the alert again', async () => {
