@@ -16,6 +16,18 @@ export const DIRECTIONS = ['left', 'right', 'up', 'down'];
 export const BLINK_MODES = ['none', 'sequential', 'random', 'breathing'];
 export const TEXT_SIZES = ['small', 'medium', 'large'];
 
+export const BACKGROUND_COLORS = {
+  black: COLORS.panel,
+  charcoal: '#22252B',
+  navy: '#071233',
+  plum: '#22082E',
+  wine: '#2E060D',
+  forest: '#04210F',
+  scarlet: '#C4140A',
+  amber: '#FFD60A',
+  white: COLORS.white
+};
+
 export const MIN_SPEED = 1;
 export const MAX_SPEED = 10;
 export const MAX_CHARACTER_COUNT = 500;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { DEFAULT_SIGN_STYLE } from '../constants/sign';
-import { applySignChanges, deriveSignName } from '../libs/signs/signName';
+import { applySignChanges, deriveSignName, truncateSignName } from '../libs/signs/signName';
 import { signSchema } from '../libs/signs/signSchema';
 import { createStoreHook } from './storeContext';
 
@@ -31,6 +31,7 @@ export function createSignStore({ repository, createId }) {
         return saveAsNewest({
           ...DEFAULT_SIGN_STYLE,
           name: deriveSignName(fields.lines),
+          isNameDerived: !fields.name,
           templateId: null,
           ...fields,
           id: createId(),
@@ -51,8 +52,11 @@ export function createSignStore({ repository, createId }) {
         collection.saveValue(changedSign);
       },
 
-      duplicateSign(id, name) {
-        return get().createSign({ ...findSign(id), name });
+      /** The duplicate is named `copyName`, unless its name is derived from its text. */
+      duplicateSign(id, copyName) {
+        const sign = findSign(id);
+        const name = sign.isNameDerived ? sign.name : truncateSignName(copyName);
+        return get().createSign({ ...sign, name });
       },
 
       deleteSign(id) {

@@ -17,6 +17,7 @@ export const signSchema = v.pipe(
   v.object({
     id: idSchema,
     name: v.string(),
+    isNameDerived: v.optional(v.boolean(), false),
     lines: v.pipe(v.array(v.string()), v.minLength(1), v.maxLength(MAX_LINE_COUNT)),
     dotStyle: v.picklist(DOT_STYLES),
     colorMode: v.picklist(COLOR_MODES),

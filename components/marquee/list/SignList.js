@@ -1,0 +1,101 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../constants/theme';
+import useSignListActions from '../../../hooks/marquee/useSignListActions';
+import useCurrentTime from '../../../hooks/useCurrentTime';
+import useWindowLayout from '../../../hooks/useWindowLayout';
+import { useSignDraftStore } from '../../../stores/signDraftStore';
+import { useSignStore } from '../../../stores/signStore';
+import MenuSheet from '../../common/MenuSheet';
+import RenameSignSheet from '../RenameSignSheet';
+import FreeSignUsage from './FreeSignUsage';
+import NewSignButton, { NEW_SIGN_BUTTON_SIZE } from './NewSignButton';
+import SignListItem, { ITEM_GAP, ITEM_HEIGHT } from './SignListItem';
+
+/** Midnight falls on a quarter of an hour in every time zone. */
+const DATE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
+
+function getItemLayout(_signs, index) {
+  return { index, length: ITEM_HEIGHT, offset: index * ITEM_HEIGHT };
+}
+
+export default function SignList() {
+  const { t } = useTranslation();
+  const { height, isTablet, isLandscape } = useWindowLayout();
+  const signs = useSignStore((state) => state.signs);
+  const selectedSignId = useSignDraftStore((state) => (isTablet ? state.signId : null));
+  const nowMs = useCurrentTime({ intervalMs: DATE_REFRESH_INTERVAL_MS });
+  const actions = useSignListActions();
+  const listRef = useRef(null);
+  // `sheet.sign` outlives `sheet.name`, so that a closing sheet keeps its content.
+  const [sheet, setSheet] = useState({ name: null, sign: null });
+  const openMenu = useCallback((sign) => setSheet({ name: 'menu', sign }), []);
+  const showSheet = (name) => setSheet({ ...sheet, name });
+
+  // An added or edited sign moves to the top of the list.
+  const newestSignId = signs[0]?.id;
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [newestSignId]);
+
+  const columnCount = isLandscape && !isTablet ? 2 : 1;
+  const renameItem = {
+    label: t('common.rename'),
+    icon: 'pencil-outline',
+    onPress: () => showSheet('rename')
+  };
+
+  return (
+    <View style={styles.container}>
+      <FlatList
+        key={columnCount}
+        ref={listRef}
+        data={signs}
+        numColumns={columnCount}
+        getItemLayout={getItemLayout}
+        initialNumToRender={Math.ceil(height / ITEM_HEIGHT)}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListFooterComponent={FreeSignUsage}
+        renderItem={({ item }) => (
+          <SignListItem
+            sign={item}
+            nowMs={nowMs}
+            isSelected={item.id === selectedSignId}
+            columnCount={columnCount}
+            actions={actions}
+            onOpenMenu={openMenu}
+          />
+        )}
+      />
+      <NewSignButton />
+      {sheet.sign && (
+        <>
+          <MenuSheet
+            isVisible={sheet.name === 'menu'}
+            title={sheet.sign.name}
+            items={[renameItem, ...actions.createMenuItems(sheet.sign)]}
+            onClose={() => showSheet(null)}
+          />
+          <RenameSignSheet
+            sign={sheet.sign}
+            isVisible={sheet.name === 'rename'}
+            onClose={() => showSheet(null)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    paddingHorizontal: SPACING.lg - ITEM_GAP / 2,
+    paddingBottom: NEW_SIGN_BUTTON_SIZE + SPACING.xl
+  }
+});

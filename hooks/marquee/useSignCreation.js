@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PRO_FEATURES } from '../../constants/pro';
+import { useStores } from '../../stores/storeContext';
+import useProGate from '../pro/useProGate';
+import useAnalytics from '../useAnalytics';
+import useDraftExit from './useDraftExit';
+import useEditorNavigation from './useEditorNavigation';
+
+/** Returns every action that adds a sign. Each one is stable and passes the Pro gate first. */
+export default function useSignCreation() {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { runWithFeature } = useProGate();
+  const trackEvent = useAnalytics();
+  const exitDraft = useDraftExit();
+  const showEditor = useEditorNavigation();
+
+  return useMemo(() => {
+    const signActions = stores.signs.getState();
+    const { openDraft } = stores.signDraft.getState();
+
+    // The draft is saved before the gate counts the signs, and every `action` replaces it, so a
+    // new sign that is still unsaved cannot exceed the limit later.
+    function runGated({ source, feature = PRO_FEATURES.unlimitedSigns }, action) {
+      exitDraft(() =>
+        runWithFeature(feature, () => {
+          action();
+          trackEvent('sign_added', { source });
+        })
+      );
+    }
+
+    /** Saves a sign with `fields` and opens it. `options.source` names the path for analytics. */
+    function addSign(fields, options) {
+      runGated(options, () => {
+        openDraft(signActions.createSign(fields).id);
+        showEditor();
+      });
+    }
+
+    function addTemplateSign({ id, isPro, signDefaults }) {
+      const feature = isPro ? PRO_FEATURES.proTemplates : PRO_FEATURES.unlimitedSigns;
+      addSign({ ...signDefaults, templateId: id }, { source: 'template', feature });
+    }
+
+    function startNewSign() {
+      runGated({ source: 'new' }, () => {
+        openDraft(null);
+        showEditor();
+      });
+    }
+
+    function duplicateSign({ id, name }) {
+      runGated({ source: 'duplicate' }, () => {
+        openDraft(signActions.duplicateSign(id, t('marquee.list.copyName', { name })).id);
+      });
+    }
+
+    return { addSign, addTemplateSign, startNewSign, duplicateSign };
+  }, [exitDraft, runWithFeature, showEditor, stores, t, trackEvent]);
+}
