@@ -1,10 +1,20 @@
+import { ROUTES } from '../constants/routes';
+import useRecordingCleanup from '../hooks/effects/useRecordingCleanup';
+import { FULL_SCREEN_OPTIONS } from '../navigation/screenOptions';
+import EffectDisplayScreen from '../screens/EffectDisplayScreen';
+import EffectsScreen from '../screens/EffectsScreen';
+import { createEffectsStore } from '../stores/effectsStore';
+
 export default {
-  // { name, component, labelKey, icon }, or null
-  tab: null,
-  // [{ name, component, options }]
-  screens: [],
-  // ({ repository, createId }) => ({ storeName: store })
-  createStores: () => ({}),
-  // Hooks called once inside the NavigationContainer, for the app's whole life.
-  rootHooks: []
+  tab: {
+    name: ROUTES.effects,
+    component: EffectsScreen,
+    labelKey: 'effects.title',
+    icon: 'lightbulb-on-outline'
+  },
+  screens: [
+    { name: ROUTES.effectDisplay, component: EffectDisplayScreen, options: FULL_SCREEN_OPTIONS }
+  ],
+  createStores: (dependencies) => ({ effects: createEffectsStore(dependencies) }),
+  rootHooks: [useRecordingCleanup]
 };

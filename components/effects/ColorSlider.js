@@ -1,0 +1,70 @@
+import Slider from '@react-native-community/slider';
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { COLOR_STOPS } from '../../constants/effects';
+import { COLORS, RADII, SIZES } from '../../constants/theme';
+import { COLOR_STEPS, findColorStepIndex } from '../../libs/effects/colorScale';
+import SliderSection from './SliderSection';
+
+const STOP_COLORS = Object.values(COLOR_STOPS);
+const TRACK_HEIGHT = 6;
+
+/** The system slider, which screen readers can adjust, over a gradient that ends in white. */
+export default function ColorSlider({ preset, disabledReason, onChange }) {
+  const { t } = useTranslation();
+  const gradientId = useId();
+  const isDisabled = Boolean(disabledReason);
+  const label = t('effects.color.label');
+  const stepIndex = findColorStepIndex(preset.color);
+  const [first, second] = COLOR_STEPS[stepIndex].names.map((name) =>
+    t([`common.colors.${name}`, `effects.color.${name}`])
+  );
+  const valueText = second ? t('effects.color.mix', { first, second }) : first;
+
+  return (
+    <SliderSection label={label} valueText={valueText} disabledReason={disabledReason}>
+      <View aria-hidden style={[styles.track, isDisabled && styles.disabledTrack]}>
+        <Svg width="100%" height={TRACK_HEIGHT}>
+          <Defs>
+            <LinearGradient id={gradientId}>
+              {STOP_COLORS.map((color, index) => (
+                <Stop key={color} offset={index / (STOP_COLORS.length - 1)} stopColor={color} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      <Slider
+        aria-label={label}
+        aria-disabled={isDisabled}
+        aria-valuenow={stepIndex}
+        aria-valuetext={disabledReason ?? valueText}
+        value={stepIndex}
+        maximumValue={COLOR_STEPS.length - 1}
+        step={1}
+        disabled={isDisabled}
+        tapToSeek
+        onValueChange={(index) => onChange({ color: COLOR_STEPS[index].color })}
+        minimumTrackTintColor="transparent"
+        maximumTrackTintColor="transparent"
+        thumbTintColor={isDisabled ? COLORS.selected : COLORS.white}
+        style={styles.slider}
+      />
+    </SliderSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    position: 'absolute',
+    top: (SIZES.touchTarget - TRACK_HEIGHT) / 2,
+    width: '100%',
+    overflow: 'hidden',
+    borderRadius: RADII.round
+  },
+  disabledTrack: { opacity: 0.2 },
+  slider: { height: SIZES.touchTarget }
+});

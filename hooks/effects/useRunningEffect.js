@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { isFlashingPreset, limitToSafeFrequency } from '../../libs/effects/presets';
+import { useEffectsStore } from '../../stores/effectsStore';
+
+/**
+ * The state of one full-screen run of `effect`. `preset` is the saved one, limited to the safe
+ * frequency until the user sets a frequency during this run.
+ */
+export default function useRunningEffect(effect) {
+  const savedPreset = useEffectsStore((state) => state.presets[effect]);
+  const updatePreset = useEffectsStore((state) => state.updatePreset);
+  const [hasSetFrequency, setHasSetFrequency] = useState(false);
+  const [isPaused, setIsPaused] = useState(false);
+
+  const preset = hasSetFrequency ? savedPreset : limitToSafeFrequency(savedPreset);
+  const isFlashing = isFlashingPreset(preset);
+
+  // Whoever next opens the app must not be met by a flashing screen.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (isFlashing && appState === 'background') setIsPaused(true);
+    });
+    return () => subscription.remove();
+  }, [isFlashing]);
+
+  function changePreset(changes) {
+    if ('frequencyHz' in changes) setHasSetFrequency(true);
+    updatePreset(effect, changes);
+  }
+
+  return {
+    preset,
+    savedFrequencyHz: savedPreset.frequencyHz,
+    isFlashing,
+    isPaused,
+    setIsPaused,
+    changePreset
+  };
+}

@@ -1,0 +1,64 @@
+import { PNG } from 'pngjs';
+import { dragSliderToEnd, openEffects, startEffect, tapLight } from './support/effects';
+import { expect, test } from './support/fixtures';
+
+/** A part of the light that no control covers. */
+const SAMPLED_AREA = { x: 0, y: 100, width: 390, height: 300 };
+
+/** Returns the mean of the sampled area's colour channels, from 0 to 255. */
+async function measureBrightness(page) {
+  const { data } = PNG.sync.read(await page.screenshot({ clip: SAMPLED_AREA }));
+  const channels = data.filter((_, index) => index % 4 !== 3);
+  return Math.round(channels.reduce((sum, value) => sum + value, 0) / channels.length);
+}
+
+function pollBrightness(page) {
+  return expect.poll(() => measureBrightness(page), { intervals: [30] });
+}
+
+test('acceptance check 9: microphone denied', async ({ app, page }) => {
+  await openEffects(app, page, { permissions: [] });
+
+  await app.selectOption('Beat flash');
+  await expect(app.getText('Microphone needed')).toBeVisible();
+
+  await startEffect(app, 'solid');
+  await pollBrightness(page).toBe(183);
+});
+
+test('the end of the colour slider turns a running solid into a torch', async ({ app, page }) => {
+  await openEffects(app, page);
+  await startEffect(app, 'solid');
+  await app.pressButton('Show controls');
+  await dragSliderToEnd(page, 'Colour');
+
+  await pollBrightness(page).toBe(255);
+});
+
+test('the strobe alternates between light and dark', async ({ app, page }) => {
+  await openEffects(app, page);
+  await startEffect(app, 'strobe');
+
+  await pollBrightness(page).toBeGreaterThan(230);
+  await pollBrightness(page).toBeLessThan(15);
+});
+
+test('a paused strobe shows a steady, dim frame', async ({ app, page }) => {
+  await openEffects(app, page);
+  await startEffect(app, 'strobe');
+  await tapLight(page);
+  await pollBrightness(page).toBeCloseTo(45, -1);
+
+  for (let sampleIndex = 0; sampleIndex < 5; sampleIndex++) {
+    expect(await measureBrightness(page)).toBeCloseTo(45, -1);
+  }
+});
+
+for (const effect of ['beatFlash', 'volumeWave']) {
+  test(`${effect} lights up on the beeps of Chromium's fake microphone`, async ({ app, page }) => {
+    await openEffects(app, page);
+    await startEffect(app, effect);
+
+    await pollBrightness(page).toBeGreaterThan(50);
+  });
+}

@@ -1,0 +1,41 @@
+import { EFFECT_NAMES } from '../../../constants/effects';
+import { createDefaultPreset } from '../../../libs/effects/presets';
+import strings from '../../../locales/en/effects.json';
+
+/** Stored values of a user who has accepted the warning and changed no preset. */
+const WARNING_ACCEPTED = {
+  effects: {
+    selectedEffect: 'solid',
+    presets: Object.fromEntries(EFFECT_NAMES.map((name) => [name, createDefaultPreset(name)])),
+    hasAcceptedWarning: true
+  }
+};
+
+/** Opens the Effects tab with the warning accepted. Chromium denies all but `permissions`. */
+export async function openEffects(app, page, { permissions = ['microphone'] } = {}) {
+  await page.context().grantPermissions(permissions);
+  await app.launch(WARNING_ACCEPTED);
+  await app.openTab('Effects');
+}
+
+export async function startEffect(app, effect) {
+  await app.selectOption(strings.names[effect]);
+  await app.pressButton(strings.start[effect]);
+  await app.getControl('img', `${strings.names[effect]} effect`).locator('canvas').waitFor();
+}
+
+export async function dragSliderToEnd(page, name) {
+  const slider = page.getByRole('slider', { name });
+  await slider.hover();
+  const { x, y, width, height } = await slider.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width, y + height / 2, { steps: 4 });
+  await page.mouse.up();
+}
+
+/** Taps near the top of the light, clear of the controls. */
+export function tapLight(page) {
+  return page
+    .getByRole('button', { name: /^(Show|Hide) controls$/ })
+    .click({ position: { x: 200, y: 60 } });
+}
