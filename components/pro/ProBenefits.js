@@ -6,6 +6,7 @@ import useWindowLayout from '../../hooks/useWindowLayout';
 import AppText from '../common/AppText';
 import ScrollBody from '../common/ScrollBody';
 import FeatureTable from './FeatureTable';
+import ProBanner from './ProBanner';
 
 // In a shorter window the table and the offers need all of the height.
 const BANNER_MIN_WINDOW_HEIGHT = 740;
@@ -21,6 +22,7 @@ export default function ProBenefits({ feature, isPro }) {
       <ScrollBody contentStyle={styles.content}>
         {height >= BANNER_MIN_WINDOW_HEIGHT && (
           <>
+            <ProBanner text={isPro ? t('pro.banner.owned') : t('pro.banner.free')} />
             <AppText variant={isTablet ? 'heading' : 'header'} style={styles.headline}>
               {t(`pro.headlines.${headlineKey}`, { limit: FREE_SIGN_LIMIT })}
             </AppText>

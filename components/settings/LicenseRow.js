@@ -11,12 +11,7 @@ export default function LicenseRow({ fontName, usage, paragraphs }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <ScalePressable
-        aria-label={fontName}
-        aria-expanded={isExpanded}
-        accessibilityHint={usage}
-        onPress={() => setIsExpanded(!isExpanded)}
-      >
+      <ScalePressable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Row label={fontName} description={usage}>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={COLORS.secondaryText} />
         </Row>

@@ -10,3 +10,9 @@ export function launchAsPro(app, storedValues = {}, path = '/') {
 export function buyPro(app) {
   return app.pressButton('Continue · $9.99 a year');
 }
+
+/** Settings opens the Pro screen from a row on a phone, and from the detail pane on a tablet. */
+export async function openProScreen(app) {
+  await app.openTab('Settings');
+  await app.pressButton(/^(Dotglow Pro|See plans|See your plan)/);
+}
