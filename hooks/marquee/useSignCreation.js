@@ -26,7 +26,7 @@ export default function useSignCreation() {
       exitDraft(() =>
         runWithFeature(feature, () => {
           action();
-          trackEvent('sign_added', { source });
+          trackEvent('sign_started', { source });
         })
       );
     }

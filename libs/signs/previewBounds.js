@@ -1,5 +1,7 @@
 /** Points of a portrait window for the status bar, the header and the message card. */
 const PORTRAIT_RESERVED_HEIGHT = 220;
+/** Further points of a portrait window for the controls, which the keyboard may cover. */
+const CONTROLS_HEIGHT = 220;
 /** Points of a landscape window for the header and the action bar. */
 const LANDSCAPE_RESERVED_HEIGHT = 170;
 const MIN_PREVIEW_HEIGHT = 48;
@@ -12,7 +14,9 @@ const MIN_PREVIEW_HEIGHT = 48;
 export function computePreviewBounds({ width, height, keyboardHeight }) {
   const aspectRatio = Math.max(width, height) / Math.min(width, height);
   const reservedHeight =
-    width > height ? LANDSCAPE_RESERVED_HEIGHT : PORTRAIT_RESERVED_HEIGHT + keyboardHeight;
+    width > height
+      ? LANDSCAPE_RESERVED_HEIGHT
+      : PORTRAIT_RESERVED_HEIGHT + Math.max(CONTROLS_HEIGHT, keyboardHeight);
   const maxHeight = Math.max(MIN_PREVIEW_HEIGHT, height - reservedHeight);
   return { aspectRatio, maxWidth: Math.round(maxHeight * aspectRatio) };
 }

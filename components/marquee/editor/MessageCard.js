@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
 import Card from '../../common/Card';
+import DrawButton from '../../patterns/DrawButton';
 import CharacterCounter from './CharacterCounter';
 import MessageField from './MessageField';
 import SymbolsButton from './SymbolsButton';
@@ -12,7 +13,8 @@ export default function MessageCard() {
     <Card style={styles.card}>
       <MessageField />
       <View style={styles.toolbar}>
-        <SymbolsButton onInsert={insertText} />
+        <SymbolsButton onInsert={insertText} style={styles.pill} />
+        <DrawButton onInsert={insertText} style={styles.pill} />
         <CharacterCounter />
       </View>
     </Card>
@@ -21,5 +23,6 @@ export default function MessageCard() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md, paddingTop: SPACING.xs },
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 }
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  pill: { paddingHorizontal: SPACING.md }
 });

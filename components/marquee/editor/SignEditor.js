@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useDraftTokenRenaming from '../../../hooks/marquee/useDraftTokenRenaming';
 import useIsScreenActive from '../../../hooks/useIsScreenActive';
 import useWindowLayout from '../../../hooks/useWindowLayout';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
@@ -22,6 +23,7 @@ export default function SignEditor() {
   const isScreenActive = useIsScreenActive();
   const draftKey = useSignDraftStore((state) => state.draftKey);
   const saveDraft = useSignDraftStore((state) => state.saveDraft);
+  useDraftTokenRenaming();
 
   // The cleanup flushes the autosave on blur, on unmount and when the app leaves the foreground.
   useEffect(() => (isScreenActive ? saveDraft : undefined), [isScreenActive, saveDraft]);

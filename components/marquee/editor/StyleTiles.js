@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../../../constants/theme';
+import useMeasuredSize from '../../../hooks/useMeasuredSize';
 import Grid from '../../common/Grid';
 import OptionTile from '../../common/OptionTile';
 import Section from '../../common/Section';
+
+/** In points at a font scale of 1. A narrower row holds half the tiles, so that labels fit. */
+const MIN_ROW_WIDTH = 284;
 
 /** A section of tiles for the style field `fieldName`, which also names its strings. */
 export default function StyleTiles({
@@ -14,9 +20,19 @@ export default function StyleTiles({
 }) {
   const { t } = useTranslation();
   const label = t(`marquee.style.${fieldName}.label`);
+  const { fontScale } = useWindowDimensions();
+  const [size, handleLayout] = useMeasuredSize();
+  const isNarrow =
+    size !== null && size.width < MIN_ROW_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
     <Section label={label}>
-      <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
+      <Grid
+        role="radiogroup"
+        aria-label={label}
+        columnCount={isNarrow ? Math.ceil(columnCount / 2) : columnCount}
+        onLayout={handleLayout}
+      >
         {values.map((value) => (
           <OptionTile
             key={value}

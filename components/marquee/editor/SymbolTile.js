@@ -4,7 +4,7 @@ import { COLORS, RADII, SIZES } from '../../../constants/theme';
 import { createSymbolPath } from '../../../libs/signs/symbolPath';
 import ScalePressable from '../../common/ScalePressable';
 
-const DOT_SIZE = 3.6;
+const DOT_SIZE = 3.2;
 
 export default function SymbolTile({ character, drawing, onPress }) {
   const { path, columnCount, rowCount } = createSymbolPath(drawing);

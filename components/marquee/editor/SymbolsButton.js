@@ -11,7 +11,7 @@ import Sheet from '../../common/Sheet';
 import SymbolTile from './SymbolTile';
 
 /** Opens a sheet of the emoji that have a dot glyph, and passes the chosen one to `onInsert`. */
-export default function SymbolsButton({ onInsert }) {
+export default function SymbolsButton({ onInsert, style }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { isWide } = useWindowLayout();
@@ -31,7 +31,7 @@ export default function SymbolsButton({ onInsert }) {
 
   return (
     <>
-      <PillButton icon="emoticon-outline" label={label} onPress={openSheet} />
+      <PillButton icon="emoticon-outline" label={label} onPress={openSheet} style={style} />
       <Sheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
         <Grid columnCount={isWide ? 8 : 6} gap={SPACING.xs}>
           {EMOJI_GLYPHS.map(({ character, drawing }) => (

@@ -9,6 +9,7 @@ import useWindowLayout from '../../../hooks/useWindowLayout';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
 import { useSignStore } from '../../../stores/signStore';
 import MenuSheet from '../../common/MenuSheet';
+import Notice from '../../common/Notice';
 import RenameSignSheet from '../RenameSignSheet';
 import FreeSignUsage from './FreeSignUsage';
 import NewSignButton, { NEW_SIGN_BUTTON_SIZE } from './NewSignButton';
@@ -60,6 +61,9 @@ export default function SignList() {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <Notice message={t('marquee.list.awaitingMessage')} style={styles.notice} />
+        }
         ListFooterComponent={FreeSignUsage}
         renderItem={({ item }) => (
           <SignListItem
@@ -94,6 +98,7 @@ export default function SignList() {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  notice: { marginHorizontal: ITEM_GAP / 2 },
   content: {
     paddingHorizontal: SPACING.lg - ITEM_GAP / 2,
     paddingBottom: NEW_SIGN_BUTTON_SIZE + SPACING.xl

@@ -9,17 +9,20 @@ export const ITEM_HEIGHT = CARD_HEIGHT + ITEM_GAP;
 
 /** `actions` is the result of useSignListActions. */
 function SignListItem({ sign, columnCount, actions, onOpenMenu, ...cardProps }) {
+  // The release that ends a swipe must not also count as a press on the card.
+  const renderCard = (isRevealed) => (
+    <SignCard
+      sign={sign}
+      onEdit={isRevealed ? undefined : () => actions.editSign(sign)}
+      onPlay={() => actions.playSign(sign)}
+      onOpenMenu={() => onOpenMenu(sign)}
+      {...cardProps}
+    />
+  );
+
   return (
     <View style={[styles.item, { width: `${100 / columnCount}%` }]}>
-      <SwipeableRow items={actions.createMenuItems(sign)}>
-        <SignCard
-          sign={sign}
-          onEdit={() => actions.editSign(sign)}
-          onPlay={() => actions.playSign(sign)}
-          onOpenMenu={() => onOpenMenu(sign)}
-          {...cardProps}
-        />
-      </SwipeableRow>
+      <SwipeableRow items={actions.createMenuItems(sign)} renderContent={renderCard} />
     </View>
   );
 }

@@ -27,10 +27,10 @@ function snapToOffset(offset, targetOffset, setIsRevealed) {
 }
 
 /**
- * Reveals `items`, shaped like a MenuSheet's, when `children` are swiped to the left. A closed row
- * renders no actions, so it is cheap to mount and screen readers skip them.
+ * Reveals `items`, shaped like a MenuSheet's, when `renderContent(isRevealed)` is swiped to the
+ * left. A closed row renders no actions, so it is cheap to mount and screen readers skip them.
  */
-export default function SwipeableRow({ items, children }) {
+export default function SwipeableRow({ items, renderContent }) {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   const offset = useSharedValue(0);
@@ -70,7 +70,7 @@ export default function SwipeableRow({ items, children }) {
           </View>
         )}
         <Animated.View style={offsetStyle}>
-          {children}
+          {renderContent(isRevealed)}
           {isRevealed && (
             <Pressable
               role="button"

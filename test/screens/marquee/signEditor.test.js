@@ -12,7 +12,9 @@ import {
   toggleSwitch
 } from '../../support/app';
 import { setWindowSize, WINDOW_SIZES } from '../../support/device';
-import { createSigns, matchSignCard } from '../../support/signs';
+import { createPattern } from '../../support/patterns';
+import { launchAsPro } from '../../support/pro';
+import { createSign, createSigns, matchSignCard } from '../../support/signs';
 import {
   FIVE_LINES,
   getPanelProps,
@@ -82,6 +84,54 @@ test('a symbol is inserted at the cursor', async () => {
   await pressButton('❤️');
 
   expect(getMessageField()).toHaveDisplayValue('I ❤️ YOU');
+});
+
+describe('drawings', () => {
+  async function openLibraryWithText(text) {
+    const services = await launchAsPro({ sign: [createSign()], pattern: [createPattern()] });
+    await pressButton(matchSignCard('Go team'));
+    await enterText('Message', text);
+    await pressButton('Draw');
+    return services;
+  }
+
+  async function renameDrawing() {
+    await pressButton('More for Crown');
+    await pressButton('Rename');
+    await enterText('Name', 'Tiara');
+    await pressButton('Save');
+    await pressButton('Back');
+  }
+
+  test('an inserted drawing reaches the preview', async () => {
+    await openLibraryWithText('GO ');
+
+    await pressButton('Insert Crown');
+
+    expect(getPanelProps()).toMatchObject({
+      sign: { lines: ['GO {Crown}'] },
+      patterns: [{ name: 'Crown' }]
+    });
+  });
+
+  test('a renamed token shows in the editor and survives the next autosave', async () => {
+    const services = await openLibraryWithText('GO {Crown}');
+
+    await renameDrawing();
+    await selectOption('Star');
+    await advanceTime(1000);
+
+    expect(getMessageField()).toHaveDisplayValue('GO {Tiara}');
+    expect(readStoredSigns(services)).toMatchObject([{ lines: ['GO {Tiara}'], dotStyle: 'star' }]);
+  });
+
+  test('a token is also renamed in text over a limit', async () => {
+    await openLibraryWithText(`{Crown}${FIVE_LINES}`);
+
+    await renameDrawing();
+
+    expect(getMessageField()).toHaveDisplayValue(`{Tiara}${FIVE_LINES}`);
+  });
 });
 
 describe('saving', () => {
