@@ -1,3 +1,6 @@
+import { createMemoryFiles } from '../dev/memoryFiles';
+
 export function createFakeFiles() {
-  return {};
+  const files = createMemoryFiles();
+  return { ...files, readBytes: (fileUri) => Buffer.concat(files.getChunks(fileUri)) };
 }

@@ -1,0 +1,36 @@
+import { FREE_EXPORT_OPTIONS, MAX_DURATION_S } from '../../constants/export';
+import { BLINK_PERIOD_MS } from '../marquee/blink';
+import { layoutSign } from '../marquee/layout';
+import { getScrollRate } from '../marquee/motion';
+import { computeExportGeometry } from './geometry';
+
+const MIN_DEFAULT_DURATION_S = 3;
+
+/** Returns the whole seconds in which the text scrolls by once, or 0 when it is held still. */
+function computeLoopDurationS({ sign, patterns }, { columnCount, rowCount }) {
+  const { direction, loopLength } = layoutSign(sign, { columnCount, rowCount, patterns });
+  return direction === 'none' ? 0 : Math.ceil(loopLength / getScrollRate(sign.speed));
+}
+
+/** Whole blink periods keep a blinking sign at its own pace. */
+function getDefaultDurationS(sign, loopDurationS) {
+  const unitS = sign.blink === 'none' ? 1 : BLINK_PERIOD_MS / 1000;
+  const unitCount = Math.ceil(Math.max(MIN_DEFAULT_DURATION_S, loopDurationS) / unitS);
+  return Math.min(MAX_DURATION_S, unitCount * unitS);
+}
+
+/**
+ * Applies the limits of the tier and the format to the user's `selection`. Returns the encoders'
+ * `options`, their `geometry`, and the `loopDurationS` that the whole message takes.
+ */
+export function resolveExportOptions(selection, { sign, patterns, isPro }) {
+  const allowed = { ...selection, ...(isPro ? {} : FREE_EXPORT_OPTIONS), sign, patterns };
+  const geometry = computeExportGeometry(allowed);
+  const loopDurationS = computeLoopDurationS(allowed, geometry);
+  const options = {
+    ...allowed,
+    transparent: allowed.transparent && allowed.format === 'gif',
+    durationS: allowed.durationS ?? getDefaultDurationS(sign, loopDurationS)
+  };
+  return { options, geometry, loopDurationS };
+}
