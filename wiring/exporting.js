@@ -1,10 +1,11 @@
+import { ROUTES } from '../constants/routes';
+import useStaleExportCleanup from '../hooks/export/useStaleExportCleanup';
+import { SLIDE_UP_OPTIONS } from '../navigation/screenOptions';
+import ExportScreen from '../screens/ExportScreen';
+
 export default {
-  // { name, component, labelKey, icon }, or null
   tab: null,
-  // [{ name, component, options }]
-  screens: [],
-  // ({ repository, createId }) => ({ storeName: store })
+  screens: [{ name: ROUTES.export, component: ExportScreen, options: SLIDE_UP_OPTIONS }],
   createStores: () => ({}),
-  // Hooks called once inside the NavigationContainer, for the app's whole life.
-  rootHooks: []
+  rootHooks: [useStaleExportCleanup]
 };

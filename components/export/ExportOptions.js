@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ASPECT_RATIOS, EXPORT_WIDTHS, FRAME_RATES, MIME_TYPES } from '../../constants/export';
+import { SPACING } from '../../constants/theme';
+import useWindowLayout from '../../hooks/useWindowLayout';
+import LinkRow from '../common/LinkRow';
+import ProBadge from '../common/ProBadge';
+import RowGroup from '../common/RowGroup';
+import SwitchRow from '../common/SwitchRow';
+import DurationSection from './DurationSection';
+import OptionSection from './OptionSection';
+
+/** `form` is the result of useExportOptions. */
+export default function ExportOptions({ form }) {
+  const { t } = useTranslation();
+  const { isTablet, isLandscape } = useWindowLayout();
+  const { options, geometry, setOption } = form;
+  const hasTwoColumns = isTablet && !isLandscape;
+  const pairStyle = hasTwoColumns ? styles.row : styles.column;
+  const sectionProps = { form, style: hasTwoColumns && styles.cell };
+  const isGif = options.format === 'gif';
+
+  function describeTransparency() {
+    if (!isGif) return t('export.options.transparentUnavailable');
+    return options.transparent ? t('export.options.transparentOn') : undefined;
+  }
+
+  return (
+    <>
+      <View style={pairStyle}>
+        <OptionSection
+          {...sectionProps}
+          name="format"
+          values={Object.keys(MIME_TYPES)}
+          formatValue={(format) => t(`export.formats.${format}`)}
+        />
+        <OptionSection {...sectionProps} name="aspect" values={Object.keys(ASPECT_RATIOS)} />
+      </View>
+      <View style={pairStyle}>
+        <OptionSection
+          {...sectionProps}
+          name="width"
+          values={EXPORT_WIDTHS}
+          detail={t('export.dimensions', geometry)}
+        />
+        <OptionSection {...sectionProps} name="fps" values={FRAME_RATES} />
+      </View>
+      <DurationSection
+        durationS={options.durationS}
+        loopDurationS={form.loopDurationS}
+        onChange={(durationS) => setOption('durationS', durationS)}
+      />
+      <RowGroup>
+        <SwitchRow
+          label={t('export.options.transparent')}
+          description={describeTransparency()}
+          value={options.transparent}
+          disabled={!isGif}
+          onChange={(transparent) => setOption('transparent', transparent)}
+        />
+        {options.watermark && (
+          <LinkRow
+            label={t('export.options.removeWatermark')}
+            onPress={() => setOption('watermark', false)}
+          >
+            <ProBadge />
+          </LinkRow>
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.xl },
+  cell: { flex: 1 }
+});
