@@ -1,17 +1,22 @@
+export const SECOND_MS = 1000;
 export const MINUTE_MS = 60_000;
 export const TEAMS = ['A', 'B'];
 export const TEAM_NAME_MAX_LENGTH = 20;
 export const MAX_UNDO_COUNT = 50;
 export const MAX_SCORE = 999;
 
+export const DEFAULT_TEAM_COLORS = { A: '#38C6FF', B: '#FFB020' };
+/** The colour of the serve and winner icons. */
+export const INDICATOR_COLOR = '#D9F943';
+/** The opacity of a team's colour as the background of text in that colour. */
+export const TEAM_TINT_OPACITY = 0.12;
+
 /** The values that the setup screen offers for each part of a tennis format. */
 export const TENNIS_FORMAT_OPTIONS = {
   setsToWin: [1, 2, 3],
-  setLength: [
-    { gamesPerSet: 6, tiebreakAt: 6 },
-    { gamesPerSet: 4, tiebreakAt: 4 },
-    { gamesPerSet: 4, tiebreakAt: 3 }
-  ],
+  gamesPerSet: [6, 4],
+  // By gamesPerSet.
+  tiebreakAt: { 6: [6], 4: [4, 3] },
   finalSet: ['tiebreak7', 'tiebreak10', 'advantage', 'matchTiebreak']
 };
 
@@ -31,6 +36,8 @@ const STANDARD_TENNIS = {
  */
 export const SPORTS = {
   tennis: {
+    icon: 'tennis',
+    serveIcon: 'tennis-ball',
     family: 'tennis',
     periodName: 'set',
     scoreValues: [1],
@@ -45,6 +52,7 @@ export const SPORTS = {
     }
   },
   basketball: {
+    icon: 'basketball',
     family: 'timed',
     periodName: 'quarter',
     scoreValues: [1, 2, 3],
@@ -53,6 +61,7 @@ export const SPORTS = {
     presets: { standard: { periodCount: 4, periodMs: 12 * MINUTE_MS, overtimeMs: 5 * MINUTE_MS } }
   },
   soccer: {
+    icon: 'soccer',
     family: 'timed',
     periodName: 'half',
     scoreValues: [1],
@@ -61,6 +70,8 @@ export const SPORTS = {
     presets: { standard: { periodCount: 2, periodMs: 45 * MINUTE_MS, overtimeMs: 0 } }
   },
   volleyball: {
+    icon: 'volleyball',
+    serveIcon: 'volleyball',
     family: 'rally',
     periodName: 'set',
     scoreValues: [1],
@@ -80,6 +91,8 @@ export const SPORTS = {
     }
   },
   tableTennis: {
+    icon: 'table-tennis',
+    serveIcon: 'table-tennis',
     family: 'rally',
     periodName: 'game',
     scoreValues: [1],
@@ -99,6 +112,8 @@ export const SPORTS = {
     }
   },
   badminton: {
+    icon: 'badminton',
+    serveIcon: 'badminton',
     family: 'rally',
     periodName: 'game',
     scoreValues: [1],
@@ -125,6 +140,7 @@ export const SPORTS = {
     }
   },
   general: {
+    icon: 'counter',
     family: 'timed',
     periodName: null,
     scoreValues: [1, -1],

@@ -25,7 +25,7 @@ const INITIAL_FIELDS = {
   startedAt: null,
   endedAt: null,
   endedEarly: false,
-  // The winner of every point of a sport played in sets, one letter each: 'AABA…'.
+  // The winner of every point, one letter each: 'AABA…'.
   pointLog: '',
   history: []
 };
@@ -99,6 +99,11 @@ export function applyAction(match, { type, team, value = 1, at }) {
   return { ...current, ...changes, startedAt: current.startedAt ?? at, history };
 }
 
+/** True from the first action until the end of the match. */
+export function isInProgress(match) {
+  return match.startedAt !== null && match.status !== 'finished';
+}
+
 export function canUndo(match) {
   return match.history.length > 0;
 }
@@ -124,10 +129,6 @@ export function swapSides(match) {
 /** Returns the same match before its first action. The display order is kept. */
 export function resetMatch(match) {
   return { ...createMatch(match), sidesSwapped: match.sidesSwapped };
-}
-
-export function createRematch(match, id) {
-  return createMatch({ ...match, id });
 }
 
 /** Drops the undo steps, which are most of a match's stored size. Statistics do not need them. */

@@ -7,11 +7,8 @@ import {
   TEAMS,
   TENNIS_FORMAT_OPTIONS
 } from '../../constants/sports';
+import { colorSchema, createIntegerSchema, idSchema } from '../schemas';
 import { SET_ACTIONS } from './setActions';
-
-function createIntegerSchema(min, max = Number.MAX_SAFE_INTEGER) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
 
 function createSportSchema(family) {
   return v.picklist(SPORT_IDS.filter((sport) => SPORTS[sport].family === family));
@@ -34,7 +31,7 @@ const timestamp = v.pipe(
 
 const team = v.object({
   name: v.pipe(v.string(), v.nonEmpty()),
-  color: v.pipe(v.string(), v.hexColor()),
+  color: colorSchema,
   players: v.optional(v.strictTuple([v.string(), v.string()]))
 });
 
@@ -68,7 +65,7 @@ const actionEntries = {
 const matchEntries = {
   ...clockEntries,
   ...periodEntries,
-  id: v.pipe(v.string(), v.nonEmpty()),
+  id: idSchema,
   teamA: team,
   teamB: team,
   firstServer: teamId,
@@ -98,16 +95,35 @@ const setMatchEntries = {
   )
 };
 
+const tennisFormat = v.object({
+  setsToWin: target,
+  gamesPerSet: target,
+  tiebreakAt: target,
+  noAd: v.boolean(),
+  finalSet: v.picklist(TENNIS_FORMAT_OPTIONS.finalSet)
+});
+
+const rallyFormat = v.object({
+  setsToWin: target,
+  pointsPerSet: target,
+  finalSetPoints: target,
+  pointCap: v.nullable(target),
+  changeEndsAt: target
+});
+
+const timedFormat = v.object({
+  periodCount: positiveCount,
+  periodMs: count,
+  overtimeMs: count,
+  hasClock: v.optional(v.boolean())
+});
+
+export const formatSchema = v.union([tennisFormat, rallyFormat, timedFormat]);
+
 const tennisMatch = v.object({
   ...setMatchEntries,
   sport: createSportSchema('tennis'),
-  format: v.object({
-    setsToWin: target,
-    gamesPerSet: target,
-    tiebreakAt: target,
-    noAd: v.boolean(),
-    finalSet: v.picklist(TENNIS_FORMAT_OPTIONS.finalSet)
-  }),
+  format: tennisFormat,
   tiebreakScores: v.array(v.object({ setNumber: positiveCount, ...pair.entries })),
   serviceTurns: pair
 });
@@ -115,13 +131,7 @@ const tennisMatch = v.object({
 const rallyMatch = v.object({
   ...setMatchEntries,
   sport: createSportSchema('rally'),
-  format: v.object({
-    setsToWin: target,
-    pointsPerSet: target,
-    finalSetPoints: target,
-    pointCap: v.nullable(target),
-    changeEndsAt: target
-  })
+  format: rallyFormat
 });
 
 const timedHistoryEntry = v.variant('type', [
@@ -141,12 +151,7 @@ const timedHistoryEntry = v.variant('type', [
 const timedMatch = v.object({
   ...matchEntries,
   sport: createSportSchema('timed'),
-  format: v.object({
-    periodCount: positiveCount,
-    periodMs: count,
-    overtimeMs: count,
-    hasClock: v.optional(v.boolean())
-  }),
+  format: timedFormat,
   history: createHistorySchema(timedHistoryEntry)
 });
 

@@ -3,7 +3,7 @@ import { isPlayedInSets } from './setRules';
 import { getOpponent, getPairValue, getTeam, sumPair } from './teams';
 import { getGamePoints } from './tennis/rules';
 
-function formatPair(pair, firstTeam) {
+export function formatPair(pair, firstTeam) {
   return `${getPairValue(pair, firstTeam)}-${getPairValue(pair, getOpponent(firstTeam))}`;
 }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SPORTS } from '../../constants/sports';
+import { MINUTE_MS, SPORTS, TEAMS } from '../../constants/sports';
 import { hasNextPoint } from './labels';
 import { getSetRules, isPlayedInSets } from './setRules';
 import { getLeader, getPairValue } from './teams';
@@ -6,12 +6,22 @@ import { getServingPlayer } from './tennis/doubles';
 import { getGamePoints, isMatchTiebreak } from './tennis/rules';
 
 const MINUTES_PER_HOUR = 60;
+const MIN_DIGIT_COUNT = 2;
 
 /** Returns the large digits of `team`: '40' or 'Ad' in tennis, otherwise its points. */
 export function formatPoints(match, team) {
   return isPlayedInSets(match)
     ? getSetRules(match).formatPoints(match, team)
     : String(match[`score${team}`]);
+}
+
+/** Returns the number of large digits that holds the points of either team. */
+export function countPointDigits(match) {
+  return Math.max(MIN_DIGIT_COUNT, ...TEAMS.map((team) => formatPoints(match, team).length));
+}
+
+export function hasPeriods(match) {
+  return SPORTS[match.sport].periodName !== null;
 }
 
 /**

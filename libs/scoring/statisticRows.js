@@ -1,4 +1,3 @@
-import { isPlayedInSets } from './setRules';
 import { computeStatistics } from './statistics';
 
 const NO_VALUE_TEXT = '–';
@@ -22,7 +21,10 @@ const ROWS = [
   ['returnPoints', describePercentage],
   ['breakPoints', describeFraction],
   ['serviceGames', describeFraction],
-  ['longestStreak', describeCount]
+  ['longestStreak', describeCount],
+  ['scored', describeCount],
+  ['largestLead', describeCount],
+  ['longestRun', describeCount]
 ];
 
 /**
@@ -30,7 +32,6 @@ const ROWS = [
  * `share` is the team's part of the comparison bar, from 0 to 1; both are 0 when there is no data.
  */
 export function getStatisticRows(match, setNumber) {
-  if (!isPlayedInSets(match)) return [];
   const statistics = computeStatistics(match, setNumber);
   return ROWS.filter(([id]) => id in statistics.A).map(([id, describeValue]) => {
     const valueA = describeValue(statistics.A[id]);

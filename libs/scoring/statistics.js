@@ -1,19 +1,29 @@
-// Everything here is derived from `pointLog`. `setNumber` is 1-based; omit it for the whole match.
+// Everything here is derived from `pointLog`. `setNumber` is the 1-based set or timed period; omit
+// it for the whole match.
 import { getSetRules, isPlayedInSets } from './setRules';
-import { addToPair, getOpponent } from './teams';
+import { addToPair, getOpponent, sumPair } from './teams';
 import { getGamePoints } from './tennis/rules';
 
-function listPoints(match, setNumber) {
-  if (!isPlayedInSets(match)) return [];
+function replayPoints(match) {
   const { createScore, addPoint } = getSetRules(match);
   const points = [];
   let before = createScore(match);
   for (const winner of match.pointLog) {
     const after = addPoint(before, winner, match);
-    points.push({ winner, server: before.serving, before, after });
+    points.push({ winner, period: before.period, server: before.serving, before, after });
     before = after;
   }
-  return setNumber ? points.filter((point) => point.before.period === setNumber) : points;
+  return points;
+}
+
+function listTimedPoints({ sets, pointLog }) {
+  const periods = sets.flatMap((score, index) => Array(sumPair(score)).fill(index + 1));
+  return [...pointLog].map((winner, index) => ({ winner, period: periods[index] }));
+}
+
+function listPoints(match, setNumber) {
+  const points = isPlayedInSets(match) ? replayPoints(match) : listTimedPoints(match);
+  return setNumber ? points.filter(({ period }) => period === setNumber) : points;
 }
 
 function isLastPointOfGame(match, { after }) {
@@ -39,7 +49,26 @@ function findLongestStreak(points, team) {
   return longest;
 }
 
+function findLargestLead(points, team) {
+  let largest = 0;
+  let current = 0;
+  for (const { winner } of points) {
+    current += winner === team ? 1 : -1;
+    largest = Math.max(largest, current);
+  }
+  return largest;
+}
+
+function computeTimedStatistics(points, team) {
+  return {
+    scored: countWins(points, team).won,
+    largestLead: findLargestLead(points, team),
+    longestRun: findLongestStreak(points, team)
+  };
+}
+
 function computeTeamStatistics(match, points, team) {
+  if (!isPlayedInSets(match)) return computeTimedStatistics(points, team);
   const served = points.filter(({ server }) => server === team);
   const received = points.filter(({ server }) => server !== team);
   const statistics = {
@@ -62,7 +91,8 @@ function computeTeamStatistics(match, points, team) {
 
 /**
  * Returns `{ A, B }`, each with the numbers `pointsWon` and `longestStreak`, and `{ won, played }`
- * for `servicePoints`, `returnPoints` and, in tennis, `breakPoints` and `serviceGames`.
+ * for `servicePoints`, `returnPoints` and, in tennis, `breakPoints` and `serviceGames`. A timed
+ * sport has the numbers `scored`, `largestLead` and `longestRun` instead.
  */
 export function computeStatistics(match, setNumber) {
   const points = listPoints(match, setNumber);
@@ -82,8 +112,8 @@ export function computeMomentum(match, setNumber) {
   const setStartIndexes = [];
   let lead = 0;
   let maxLead = 0;
-  points.forEach(({ winner, before }, index) => {
-    if (index > 0 && before.period !== points[index - 1].before.period) setStartIndexes.push(index);
+  points.forEach(({ winner, period }, index) => {
+    if (index > 0 && period !== points[index - 1].period) setStartIndexes.push(index);
     lead += winner === 'A' ? 1 : -1;
     maxLead = Math.max(maxLead, Math.abs(lead));
     leads.push(lead);

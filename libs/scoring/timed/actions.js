@@ -3,7 +3,7 @@ import { MAX_SCORE, SPORTS } from '../../../constants/sports';
 import { getCurrentSet, replaceCurrentSet } from '../sets';
 import { addToPair } from '../teams';
 import { CLOCK_ACTIONS } from './clockActions';
-import { PERIOD_ACTIONS } from './periods';
+import { hasTimedPeriods, PERIOD_ACTIONS } from './periods';
 
 const MAX_COUNTER_VALUE = 99;
 const COUNTER_FIELDS = { foul: 'fouls', timeout: 'timeouts' };
@@ -19,13 +19,23 @@ function addToCounter(match, { type, team }, value) {
   return total < 0 || total > MAX_COUNTER_VALUE ? null : { [COUNTER_FIELDS[type] + team]: total };
 }
 
+/** A negative `value` is an undo. The general counter also subtracts, so it keeps no log. */
+function addToPointLog(match, team, value) {
+  if (!hasTimedPeriods(match)) return match.pointLog;
+  return value > 0 ? match.pointLog + team.repeat(value) : match.pointLog.slice(0, value);
+}
+
 /** `sets` holds one pair per period: the points scored in it. */
 function addToScore(match, team, value) {
   if (!team) return null;
   const total = match[`score${team}`] + value;
   if (total < 0 || total > MAX_SCORE) return null;
   const periodScore = addToPair(getCurrentSet(match), team, value);
-  return { [`score${team}`]: total, sets: replaceCurrentSet(match, periodScore) };
+  return {
+    [`score${team}`]: total,
+    sets: replaceCurrentSet(match, periodScore),
+    pointLog: addToPointLog(match, team, value)
+  };
 }
 
 const counterHandler = {

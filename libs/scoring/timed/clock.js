@@ -1,8 +1,7 @@
 // `clockMs` and `injuryMs` hold the reading at `clockStartedAt`, or the reading of a stopped
 // clock. The current reading is computed from them and `nowMs`, in milliseconds since the epoch.
-import { MINUTE_MS, SPORTS } from '../../../constants/sports';
+import { MINUTE_MS, SECOND_MS, SPORTS } from '../../../constants/sports';
 
-const SECOND_MS = 1000;
 const MAX_INJURY_MS = 99 * MINUTE_MS - SECOND_MS;
 const MAX_STOPWATCH_MS = 1000 * MINUTE_MS - SECOND_MS;
 
@@ -70,13 +69,35 @@ export function getInjuryMinute(match, nowMs) {
   return clockMs < getInjuryStartMs(match) ? 0 : Math.floor(injuryMs / MINUTE_MS) + 1;
 }
 
-/** Returns 'mm:ss'. A countdown rounds up, so that it reads 00:00 only once it has run out. */
-export function formatClock(match, nowMs) {
-  const round = getClockType(match) === 'countdown' ? Math.ceil : Math.floor;
-  const roundedMs = round(readClock(match, nowMs).clockMs / SECOND_MS) * SECOND_MS;
-  return [Math.floor(roundedMs / MINUTE_MS), (roundedMs % MINUTE_MS) / SECOND_MS]
+/** Formats `readingMs`, a whole number of seconds, as 'mm:ss'. */
+export function formatReading(readingMs) {
+  return [Math.floor(readingMs / MINUTE_MS), (readingMs % MINUTE_MS) / SECOND_MS]
     .map((value) => String(value).padStart(2, '0'))
     .join(':');
+}
+
+/** A countdown rounds up, so that it reads 00:00 only once it has run out. */
+export function roundReading(match, readingMs) {
+  const round = getClockType(match) === 'countdown' ? Math.ceil : Math.floor;
+  return round(readingMs / SECOND_MS) * SECOND_MS;
+}
+
+/** Returns the clock at `nowMs` as 'mm:ss', without injury time. */
+export function formatClock(match, nowMs) {
+  return formatReading(roundReading(match, readClock(match, nowMs).clockMs));
+}
+
+/** Returns the epoch time at which the running clock reads 0:00, or 0 while it is stopped. */
+export function getClockOriginMs(match) {
+  if (!match.clockRunning) return 0;
+  const readingMs = match.clockMs + match.injuryMs;
+  const offsetMs = getClockType(match) === 'countdown' ? readingMs : -readingMs;
+  return Date.parse(match.clockStartedAt) + offsetMs;
+}
+
+/** Returns the epoch time at which a running countdown runs out, or null without one. */
+export function getBuzzerTimeMs(match) {
+  return match.clockRunning && getClockType(match) === 'countdown' ? getClockOriginMs(match) : null;
 }
 
 /** Returns the clock fields of `match` when stopped at `nowMs`. */

@@ -3,7 +3,7 @@ import { getLeader } from '../teams';
 import { getInjuryMinute, getPeriodStartMs, stopClock } from './clock';
 import { captureClock } from './clockActions';
 
-function hasTimedPeriods(match) {
+export function hasTimedPeriods(match) {
   const { family, periodName } = SPORTS[match.sport];
   return family === 'timed' && periodName !== null;
 }

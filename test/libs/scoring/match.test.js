@@ -2,7 +2,7 @@ import {
   applyAction,
   canUndo,
   clearHistory,
-  createRematch,
+  createMatch,
   resetMatch,
   swapSides,
   undoAction
@@ -126,8 +126,8 @@ describe('starting again', () => {
     expect(resetMatch(playPoints(WHOLE_MATCH, initial))).toEqual(initial);
   });
 
-  test('createRematch has the same setup under a new id', () => {
-    expect(createRematch(playPoints(WHOLE_MATCH, initial), 'match-2')).toEqual({
+  test('createMatch takes a finished match as the options of a rematch', () => {
+    expect(createMatch({ ...playPoints(WHOLE_MATCH, initial), id: 'match-2' })).toEqual({
       ...initial,
       id: 'match-2'
     });

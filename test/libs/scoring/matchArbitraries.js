@@ -10,7 +10,10 @@ const team = fc.constantFrom(...TEAMS);
 
 function listTennisFormats() {
   const options = TENNIS_FORMAT_OPTIONS;
-  return options.setLength
+  return options.gamesPerSet
+    .flatMap((gamesPerSet) =>
+      options.tiebreakAt[gamesPerSet].map((tiebreakAt) => ({ gamesPerSet, tiebreakAt }))
+    )
     .flatMap((format) => options.setsToWin.map((setsToWin) => ({ ...format, setsToWin })))
     .flatMap((format) => options.finalSet.map((finalSet) => ({ ...format, finalSet })))
     .flatMap((format) => [false, true].map((noAd) => ({ ...format, noAd })));

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { INDICATOR_COLOR, TEAM_TINT_OPACITY } from '../../constants/sports';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import useMeasuredSize from '../../hooks/useMeasuredSize';
+import { applyOpacity } from '../../libs/color/colors';
+import { hasNextPoint } from '../../libs/scoring/labels';
+import { getTeam } from '../../libs/scoring/teams';
+import { describeNextPoint } from '../../libs/scoring/text/statusText';
+import { fitTextSize } from '../../libs/scoring/text/textSize';
+import Icon from '../common/Icon';
+import BoardText from './BoardText';
+
+const HEIGHT = 44;
+const ICON_SIZE = 22;
+const MAX_TEXT_SIZE = 18;
+
+function getColors(match, { team, isChangeOfEnds }) {
+  if (isChangeOfEnds) return { color: COLORS.panel, backgroundColor: INDICATOR_COLOR };
+  if (!team) return { color: COLORS.text, backgroundColor: COLORS.surface };
+  const { color } = getTeam(match, team);
+  return { color, backgroundColor: applyOpacity(color, TEAM_TINT_OPACITY) };
+}
+
+/** The labels, server and change of ends for the next point, in a strip of fixed height. */
+export default function PointStatus({ match, scale }) {
+  const { t } = useTranslation();
+  const [size, handleLayout] = useMeasuredSize();
+  const height = HEIGHT * scale;
+  if (!hasNextPoint(match)) return <View style={{ height }} />;
+
+  const status = describeNextPoint(t, match);
+  const { color, backgroundColor } = getColors(match, status);
+  const textSize = fitTextSize(status.text.length, size?.width ?? Infinity, MAX_TEXT_SIZE * scale);
+  return (
+    <View onLayout={handleLayout} style={[styles.strip, { height, backgroundColor }]}>
+      {status.isChangeOfEnds && (
+        <Icon name="swap-horizontal" size={ICON_SIZE * scale} color={color} />
+      )}
+      <BoardText
+        aria-live="polite"
+        size={textSize}
+        color={color}
+        numberOfLines={2}
+        style={styles.text}
+      >
+        {status.text}
+      </BoardText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.tile
+  },
+  text: { textAlign: 'center' }
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { INDICATOR_COLOR, SPORTS } from '../../constants/sports';
+import { COLORS, SPACING } from '../../constants/theme';
+import { describeServeRole } from '../../libs/scoring/text/statusText';
+import Icon from '../common/Icon';
+import BoardText from './BoardText';
+
+const HEIGHT = 36;
+const ICON_SIZE = 20;
+const TEXT_SIZE = 14;
+
+/** Whether `team` serves or receives the next point, with the server's court and partner. */
+export default function ServeRole({ match, team, scale }) {
+  const { t } = useTranslation();
+  const isServing = match.serving === team;
+
+  return (
+    <View style={[styles.row, { height: HEIGHT * scale }]}>
+      {isServing && (
+        <Icon
+          name={SPORTS[match.sport].serveIcon}
+          size={ICON_SIZE * scale}
+          color={INDICATOR_COLOR}
+        />
+      )}
+      <BoardText
+        variant={isServing ? 'bodyStrong' : 'body'}
+        size={TEXT_SIZE * scale}
+        color={isServing ? COLORS.text : COLORS.secondaryText}
+        numberOfLines={2}
+      >
+        {describeServeRole(t, match, team)}
+      </BoardText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' }
+});

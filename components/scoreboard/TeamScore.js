@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import useMeasuredSize from '../../hooks/useMeasuredSize';
+import { hasNextPoint } from '../../libs/scoring/labels';
+import { countPointDigits, formatPoints } from '../../libs/scoring/scoreboard';
+import { getTeam } from '../../libs/scoring/teams';
+import { countNameCharacters, fitTextSize } from '../../libs/scoring/text/textSize';
+import FittedDigits from '../common/FittedDigits';
+import BoardText from './BoardText';
+import ServeRole from './ServeRole';
+
+const MAX_NAME_SIZE = 24;
+/** From this aspect ratio, the digits are beside the name instead of below it. */
+const MIN_HORIZONTAL_ASPECT_RATIO = 1.5;
+const SIDE_CAPTION_WIDTH_RATIO = 0.4;
+/** Relative to the width. It keeps the name next to the digits in a tall box. */
+const MAX_DIGITS_HEIGHT_RATIO = 0.8;
+
+function computeLayout(match, { width, height }, scale) {
+  const maxSize = MAX_NAME_SIZE * scale;
+  if (width / height >= MIN_HORIZONTAL_ASPECT_RATIO) {
+    const captionWidth = width * SIDE_CAPTION_WIDTH_RATIO;
+    const nameSize = fitTextSize(countNameCharacters(match), captionWidth, maxSize);
+    return { isHorizontal: true, captionWidth, nameSize };
+  }
+  const nameLength = Math.max(match.teamA.name.length, match.teamB.name.length);
+  return {
+    isHorizontal: false,
+    nameSize: fitTextSize(nameLength, width, maxSize),
+    maxDigitsHeight: width * MAX_DIGITS_HEIGHT_RATIO
+  };
+}
+
+/** A team's name, serve and large digits, arranged to fill their parent. */
+export default function TeamScore({ match, team, scale }) {
+  const { t } = useTranslation();
+  const [size, handleLayout] = useMeasuredSize();
+  const { name, color } = getTeam(match, team);
+  const points = formatPoints(match, team);
+  const layout = size && computeLayout(match, size, scale);
+
+  return (
+    <View onLayout={handleLayout} style={[styles.fill, { margin: SPACING.md * scale }]}>
+      {layout && (
+        <View style={[StyleSheet.absoluteFill, layout.isHorizontal ? styles.row : styles.column]}>
+          <View
+            style={
+              layout.isHorizontal
+                ? [styles.sideCaption, { width: layout.captionWidth }]
+                : styles.topCaption
+            }
+          >
+            <BoardText
+              size={layout.nameSize}
+              color={color}
+              numberOfLines={2}
+              style={!layout.isHorizontal && styles.centeredText}
+            >
+              {name}
+            </BoardText>
+            {hasNextPoint(match) && <ServeRole match={match} team={team} scale={scale} />}
+          </View>
+          <FittedDigits
+            text={points.padStart(countPointDigits(match))}
+            label={t('scoreboard.teamValue', { name, value: points })}
+            color={color}
+            style={[styles.fill, { maxHeight: layout.maxDigitsHeight }]}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { justifyContent: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row' },
+  sideCaption: { justifyContent: 'center' },
+  topCaption: { alignItems: 'center' },
+  centeredText: { textAlign: 'center' }
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { COLORS } from '../../../constants/theme';
+import useBoardScale from '../../../hooks/scoreboard/useBoardScale';
+import BoardText from '../BoardText';
+
+const CAPTION_SIZE = 14;
+
+export default function CourtsideCaption(textProps) {
+  const scale = useBoardScale();
+  return (
+    <BoardText
+      variant="sectionLabel"
+      size={CAPTION_SIZE * scale}
+      color={COLORS.secondaryText}
+      style={styles.caption}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexShrink: 0, textAlign: 'center' }
+});

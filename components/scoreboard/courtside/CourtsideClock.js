@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { SPORTS } from '../../../constants/sports';
+import { SPACING } from '../../../constants/theme';
+import useBoardScale from '../../../hooks/scoreboard/useBoardScale';
+import { getCounterValue } from '../../../libs/scoring/timed/actions';
+import Grid from '../../common/Grid';
+import ClockButton from '../ClockButton';
+import ClockDigits from '../ClockDigits';
+import ClockPeriod from '../ClockPeriod';
+import Tally from './Tally';
+
+const PERIOD_SIZE = 24;
+const CLOCK_HEIGHT = 60;
+const COUNTER_DIGIT_SIZE = 28;
+const MAX_WIDTH = 240;
+
+/** The period, the clock and its button, and the fouls and timeouts of a sport that has them. */
+export default function CourtsideClock({ match, controls }) {
+  const scale = useBoardScale();
+  const { counters } = SPORTS[match.sport];
+
+  return (
+    <View style={[styles.column, { maxWidth: MAX_WIDTH * scale }]}>
+      <View style={styles.row}>
+        <ClockPeriod match={match} size={PERIOD_SIZE * scale} />
+        <ClockButton match={match} controls={controls} />
+      </View>
+      <View style={{ height: CLOCK_HEIGHT * scale }}>
+        <ClockDigits match={match} />
+      </View>
+      {counters.length > 0 && (
+        <Grid columnCount={counters.length} gap={SPACING.xl}>
+          {counters.map((counter) => (
+            <Tally
+              key={counter}
+              match={match}
+              unit={counter}
+              getValue={(team) => getCounterValue(match, counter, team)}
+              digitSize={COUNTER_DIGIT_SIZE}
+            />
+          ))}
+        </Grid>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'center', gap: SPACING.md, width: '100%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.sm
+  }
+});

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../../constants/sports';
+import { COLORS } from '../../../constants/theme';
+import useCurrentTime from '../../../hooks/useCurrentTime';
+import { isInProgress } from '../../../libs/scoring/match';
+import { getElapsedTime } from '../../../libs/scoring/scoreboard';
+import AppText from '../../common/AppText';
+
+/** Hours and minutes since the first action. A tick re-renders only this component. */
+export default function ElapsedTime({ match }) {
+  const { t } = useTranslation();
+  const nowMs = useCurrentTime({
+    intervalMs: MINUTE_MS,
+    originMs: match.startedAt ? Date.parse(match.startedAt) : 0,
+    isTicking: isInProgress(match)
+  });
+  const { hours, minutes } = getElapsedTime(match, nowMs);
+  return (
+    <AppText color={COLORS.secondaryText}>
+      {t('scoreboard.live.elapsed', { hours, minutes: String(minutes).padStart(2, '0') })}
+    </AppText>
+  );
+}
