@@ -1,21 +1,30 @@
-import { StyleSheet } from 'react-native';
-import AppText from '../common/AppText';
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/theme';
 
-const LINE_HEIGHT_RATIO = 1.2;
-
-/** Scoreboard text of `size` points, which shrinks to fit `numberOfLines` in a fixed box. */
-export default function BoardText({ size, numberOfLines = 1, style, ...textProps }) {
+/**
+ * Text of `size` points that shrinks to fit a fixed box. Unlike AppText it sets no line height,
+ * because adjustsFontSizeToFit does not shrink that.
+ */
+export default function BoardText({
+  size,
+  variant = 'header',
+  color = COLORS.text,
+  numberOfLines = 1,
+  style,
+  ...textProps
+}) {
+  const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
   return (
-    <AppText
-      variant="header"
-      numberOfLines={numberOfLines}
+    <Text
       adjustsFontSizeToFit
-      style={[styles.text, { fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={numberOfLines}
+      style={[styles.text, fontStyle, { color, fontSize: size }, style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 }
+  text: { flexShrink: 1, includeFontPadding: false }
 });

@@ -145,7 +145,7 @@ describe('on court', () => {
   test('keeps the screen on', async () => {
     const { display } = await startSport('Tennis');
 
-    expect(display.wakeLockTags.size).toBe(1);
+    expect(display.getState().hasWakeLock).toBe(true);
   });
 
   test('lets a doubles team change its serving order', async () => {
