@@ -14,7 +14,7 @@ import ScoreTableRow from './ScoreTableRow';
 const MAX_DIGIT_SIZE = 24;
 const MAX_NAME_SIZE = 16;
 /** The colour bar and the serve or winner icon beside a name. */
-const NAME_DECORATION_WIDTH = 32;
+const NAME_DECORATION_WIDTH = 36;
 const MIN_NAME_WIDTH = 56;
 const MAX_NAME_WIDTH_RATIO = 0.38;
 

@@ -50,5 +50,11 @@ export default function ScoreTableRow({ match, team, columns, digitSize, nameSiz
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   colorBar: { width: 4, height: '55%', marginRight: SPACING.sm, borderRadius: RADII.round },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginRight: SPACING.xs
+  }
 });

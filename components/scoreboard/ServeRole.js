@@ -6,8 +6,8 @@ import { describeServeRole } from '../../libs/scoring/text/statusText';
 import Icon from '../common/Icon';
 import BoardText from './BoardText';
 
-const HEIGHT = 36;
-const ICON_SIZE = 20;
+const MIN_HEIGHT = 36;
+const ICON_SIZE = 18;
 const TEXT_SIZE = 14;
 
 /** Whether `team` serves or receives the next point, with the server's court and partner. */
@@ -16,7 +16,7 @@ export default function ServeRole({ match, team, scale }) {
   const isServing = match.serving === team;
 
   return (
-    <View style={[styles.row, { height: HEIGHT * scale }]}>
+    <View style={[styles.row, { minHeight: MIN_HEIGHT * scale }]}>
       {isServing && (
         <Icon
           name={SPORTS[match.sport].serveIcon}
@@ -28,7 +28,7 @@ export default function ServeRole({ match, team, scale }) {
         variant={isServing ? 'bodyStrong' : 'body'}
         size={TEXT_SIZE * scale}
         color={isServing ? COLORS.text : COLORS.secondaryText}
-        numberOfLines={2}
+        numberOfLines={4}
       >
         {describeServeRole(t, match, team)}
       </BoardText>

@@ -13,7 +13,7 @@ import ServeRole from './ServeRole';
 const MAX_NAME_SIZE = 24;
 /** From this aspect ratio, the digits are beside the name instead of below it. */
 const MIN_HORIZONTAL_ASPECT_RATIO = 1.5;
-const SIDE_CAPTION_WIDTH_RATIO = 0.4;
+const SIDE_CAPTION_WIDTH_RATIO = 0.42;
 /** Relative to the width. It keeps the name next to the digits in a tall box. */
 const MAX_DIGITS_HEIGHT_RATIO = 0.8;
 
