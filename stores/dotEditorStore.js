@@ -15,12 +15,13 @@ import { computeViewport, getCellAt } from '../libs/patterns/viewport';
  * The state of one open dot editor; it is not persisted. A store rather than component state, so
  * that a stroke re-renders only the canvases. A `point` is `{ x, y }` within `box`.
  */
-export function createDotEditorStore(initialGrid) {
+export function createDotEditorStore(initialGrid, initialPatternId) {
   return createStore((set, get) => {
     const locateCell = (point) => getCellAt(computeViewport(get()), point);
 
     return {
       ...createEditorState(initialGrid),
+      patternId: initialPatternId,
       box: null,
       scroll: { column: 0, row: 0 },
 
@@ -32,6 +33,7 @@ export function createDotEditorStore(initialGrid) {
       undoEdit: () => set(undoEdit),
       redoEdit: () => set(redoEdit),
 
+      setPatternId: (patternId) => set({ patternId }),
       setBox: (box) => set({ box }),
 
       /** Moves the grid by a distance in points. */

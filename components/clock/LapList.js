@@ -15,6 +15,14 @@ function getItemLayout(_rows, index) {
   return { index, length: SIZES.rowHeight, offset: (index + 1) * SIZES.rowHeight };
 }
 
+function getRowKey(row) {
+  return String(row.number);
+}
+
+function renderRow({ item }) {
+  return <LapRow {...item} hasDivider />;
+}
+
 export default function LapList() {
   const { height, isTablet } = useWindowLayout();
   const laps = useTimerStore((state) => state.timer.laps);
@@ -24,11 +32,12 @@ export default function LapList() {
   return (
     <FlatList
       data={rows}
-      keyExtractor={(row) => String(row.number)}
-      renderItem={({ item }) => <LapRow {...item} hasDivider />}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
       getItemLayout={getItemLayout}
       ListHeaderComponent={<CurrentLapRow number={laps.length + 1} startMs={sumLaps(laps)} />}
-      windowSize={9}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       alwaysBounceVertical={false}
       style={[styles.list, isTablet && { height: height * TABLET_HEIGHT_FRACTION }]}
     />

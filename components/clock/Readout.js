@@ -53,6 +53,7 @@ export default function Readout({
             <AppText
               variant={isAlert ? 'heading' : 'body'}
               color={isAlert ? COLORS.text : captionColor}
+              allowFontScaling={!isAlert}
               numberOfLines={1}
               adjustsFontSizeToFit
               style={layout.captionFont}

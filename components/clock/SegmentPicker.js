@@ -1,19 +1,32 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { CLOCK_SEGMENTS } from '../../constants/clock';
 import { COLORS, FONTS, RADII, SIZES } from '../../constants/theme';
 import useServices from '../../hooks/useServices';
 import { useTimerStore } from '../../stores/timerStore';
 
-// The font file is already semi-bold; the control's default bold weight would replace it on Android.
-const LABEL_FONT = { fontFamily: FONTS.semiBold, fontSize: 14, fontWeight: 'normal' };
+const LABEL_FONT_SIZE = 14;
+/** The largest text scale at which the labels fit a 320-point window. */
+const MAX_LABEL_SCALE = 1.15;
+
+// The Android control applies the system text scale with no limit; the iOS control ignores it.
+function createLabelFont(fontScale) {
+  const excessScale = Platform.OS === 'android' ? Math.max(1, fontScale / MAX_LABEL_SCALE) : 1;
+  // The font file is already semi-bold, and the control's default weight would replace it.
+  return {
+    fontFamily: FONTS.semiBold,
+    fontSize: LABEL_FONT_SIZE / excessScale,
+    fontWeight: 'normal'
+  };
+}
 
 export default function SegmentPicker({ style }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const selectedSegment = useTimerStore((state) => state.preferences.segment);
   const selectSegment = useTimerStore((state) => state.selectSegment);
+  const labelFont = createLabelFont(useWindowDimensions().fontScale);
   const labels = CLOCK_SEGMENTS.map((segment) => t(`clock.segments.${segment}`));
 
   function handleChange({ nativeEvent }) {
@@ -31,8 +44,8 @@ export default function SegmentPicker({ style }) {
       appearance="dark"
       backgroundColor={COLORS.surface}
       tintColor={COLORS.selected}
-      fontStyle={{ ...LABEL_FONT, color: COLORS.secondaryText }}
-      activeFontStyle={{ ...LABEL_FONT, color: COLORS.text }}
+      fontStyle={{ ...labelFont, color: COLORS.secondaryText }}
+      activeFontStyle={{ ...labelFont, color: COLORS.text }}
       sliderStyle={styles.slider}
       style={[styles.control, style]}
     />

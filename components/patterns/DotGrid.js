@@ -35,7 +35,7 @@ function createDrawingGesture({ beginStroke, extendStroke, endStroke, cancelStro
 export default function DotGrid({ editor }) {
   const { t } = useTranslation();
   const grid = useStore(editor, (state) => state.grid);
-  const isMeasured = useStore(editor, (state) => state.box !== null);
+  const hasViewport = useStore(editor, (state) => state.box !== null);
   const [box, handleLayout] = useMeasuredSize();
   const gesture = useMemo(() => createDrawingGesture(editor.getState()), [editor]);
 
@@ -54,7 +54,7 @@ export default function DotGrid({ editor }) {
 
   return (
     <View onLayout={handleLayout} style={styles.box}>
-      {isMeasured && (
+      {box && hasViewport && (
         <GestureDetector gesture={gesture}>
           <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
             <DotGridCanvas editor={editor} />

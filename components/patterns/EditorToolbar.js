@@ -23,28 +23,27 @@ export default function EditorToolbar({ editor }) {
   return (
     <>
       <Grid columnCount={5}>
-        <ToolButton icon="undo" caption={t('common.undo')} disabled={!canUndo} onPress={undoEdit} />
+        <ToolButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undoEdit} />
         <ToolButton
           icon="redo"
-          caption={t('patterns.editor.redo')}
+          label={t('patterns.editor.redo')}
           disabled={!canRedo}
           onPress={redoEdit}
         />
         <ToolButton
           icon="invert-colors"
-          caption={t('patterns.editor.invert')}
+          label={t('patterns.editor.invert')}
           onPress={() => commitGrid(invertGrid(grid))}
         />
         <ToolButton
           icon="eraser"
-          caption={t('patterns.editor.clear')}
+          label={t('patterns.editor.clear')}
           disabled={isBlankGrid(grid)}
           onPress={() => commitGrid(createBlankGrid(grid))}
         />
         <ToolButton
           icon="resize"
-          caption={t('patterns.dimensions', { width: grid.width, height: grid.height })}
-          label={t('patterns.size.title')}
+          label={t('patterns.editor.size')}
           onPress={() => setIsResizing(true)}
         />
       </Grid>

@@ -13,11 +13,13 @@ export default function GridSizeForm({ grid, onSubmit }) {
   const resizedGrid = resizeGrid(grid, { width, height });
   const croppedCount = countLitCells(grid) - countLitCells(resizedGrid);
 
-  // The notice comes first, so that the sliders of a bottom sheet stay still when it appears.
+  // One notice always shows, so that the controls do not move under the finger.
   return (
     <>
-      {croppedCount > 0 && (
+      {croppedCount > 0 ? (
         <Notice tone="warning" message={t('patterns.size.cropped', { count: croppedCount })} />
+      ) : (
+        <Notice message={t('patterns.size.hint')} />
       )}
       <DimensionSlider dimension="width" value={width} onChange={setWidth} />
       <DimensionSlider dimension="height" value={height} onChange={setHeight} />

@@ -4,8 +4,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import ScalePressable from '../common/ScalePressable';
 
-/** An icon above a `caption`. `label` is the spoken name, if it differs. */
-export default function ToolButton({ icon, caption, label = caption, ...pressableProps }) {
+export default function ToolButton({ icon, label, ...pressableProps }) {
   return (
     <ScalePressable aria-label={label} style={styles.button} {...pressableProps}>
       <Icon name={icon} />
@@ -14,9 +13,9 @@ export default function ToolButton({ icon, caption, label = caption, ...pressabl
         color={COLORS.secondaryText}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.caption}
+        style={styles.label}
       >
-        {caption}
+        {label}
       </AppText>
     </ScalePressable>
   );
@@ -31,5 +30,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     backgroundColor: COLORS.surface
   },
-  caption: { fontSize: 12, lineHeight: 16 }
+  label: { fontSize: 12, lineHeight: 16 }
 });

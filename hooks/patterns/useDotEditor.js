@@ -19,15 +19,16 @@ export default function useDotEditor(initialPatternId) {
   const trackEvent = useAnalytics();
   const isAppActive = useIsAppActive();
   const { patterns, addPattern, updatePattern } = usePatternStore();
-  const [patternId, setPatternId] = useState(initialPatternId);
-  const pattern = patterns.find(({ id }) => id === patternId);
-  const [editor] = useState(() =>
-    createDotEditorStore(pattern ? extractGrid(pattern) : createBlankGrid(DEFAULT_PATTERN_SIZE))
-  );
+  const findPattern = (patternId) => patterns.find(({ id }) => id === patternId);
+  const [editor] = useState(() => {
+    const source = findPattern(initialPatternId) ?? createBlankGrid(DEFAULT_PATTERN_SIZE);
+    return createDotEditorStore(extractGrid(source), initialPatternId);
+  });
+  const pattern = findPattern(useStore(editor, (state) => state.patternId));
 
-  const saveGrid = useEffectEvent((grid) => {
-    if (pattern) {
-      updatePattern(pattern.id, grid);
+  const saveGrid = useEffectEvent(({ grid, patternId, setPatternId }) => {
+    if (patternId) {
+      updatePattern(patternId, grid);
     } else {
       const name = createUniqueName((number) => t('patterns.defaultName', { number }), patterns);
       setPatternId(addPattern({ ...grid, name }).id);
@@ -37,8 +38,8 @@ export default function useDotEditor(initialPatternId) {
 
   // The cleanup saves a stroke that is in progress when the user leaves the screen or the app.
   useEffect(() => {
-    const unsubscribe = editor.subscribe(({ grid }, previous) => {
-      if (grid !== previous.grid && !isBlankGrid(grid)) saveGrid(grid);
+    const unsubscribe = editor.subscribe((state, previousState) => {
+      if (state.grid !== previousState.grid && !isBlankGrid(state.grid)) saveGrid(state);
     });
     return () => {
       editor.getState().endStroke();

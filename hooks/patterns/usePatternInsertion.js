@@ -13,6 +13,8 @@ export default function usePatternInsertion() {
   const setPendingToken = usePatternStore((state) => state.setPendingToken);
 
   return function insertPattern({ name, width, height }) {
+    // A second tap, while the screen is closing, must not insert the token again.
+    if (!navigation.isFocused()) return;
     const { routes } = navigation.getState();
     const libraryIndex = routes.findIndex((route) => route.name === ROUTES.patterns);
     haptics.playSelection();

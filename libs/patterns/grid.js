@@ -67,5 +67,9 @@ export function paintLine(grid, startCell, endCell, value) {
 
 /** Returns `cells` as a panel frame: one brightness byte per dot. */
 export function convertToFrame(cells) {
-  return Uint8Array.from(cells, (value) => (value === LIT ? MAX_BRIGHTNESS : 0));
+  const frame = new Uint8Array(cells.length);
+  for (let index = 0; index < cells.length; index++) {
+    if (cells[index] === LIT) frame[index] = MAX_BRIGHTNESS;
+  }
+  return frame;
 }

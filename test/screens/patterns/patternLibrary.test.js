@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../fakeServices';
+import { enterText, pressButton } from '../../support/app';
+import { createPattern } from '../../support/patterns';
+import { buyPro } from '../../support/pro';
+import { createSign } from '../../support/signs';
+import { readStoredValues } from '../../support/storedRecords';
+import { getMessageText, launchOnLibrary } from './patternHelpers';
+
+/** Opens the library, with the drawings Crown and Star, for a user without Pro. */
+function launchWithSigns(signs = [createSign({ lines: ['GO {Crown}'] })]) {
+  const patterns = [createPattern(), createPattern({ id: 'pattern-2', name: 'Star' })];
+  return launchOnLibrary(createFakeServices({ sign: signs, pattern: patterns }));
+}
+
+async function chooseMenuItem(label) {
+  await pressButton('More for Crown');
+  await pressButton(label);
+}
+
+async function enterNewName(name) {
+  await chooseMenuItem('Rename');
+  await enterText('Name', name);
+}
+
+test('a double tap inserts a drawing once', async () => {
+  await launchWithSigns();
+  const insertButton = screen.getByRole('button', { name: 'Insert Star' });
+
+  await act(async () => {
+    fireEvent.press(insertButton);
+    fireEvent.press(insertButton);
+  });
+
+  expect(getMessageText()).toBe('GO {Crown}{Star}');
+});
+
+test('a drawing is inserted at the cursor', async () => {
+  await launchWithSigns();
+  await pressButton('Back');
+  const selection = { start: 2, end: 2 };
+  fireEvent(screen.getByLabelText('Message'), 'selectionChange', { nativeEvent: { selection } });
+
+  await pressButton('Draw');
+  await pressButton('Insert Star');
+
+  expect(getMessageText()).toBe('GO{Star} {Crown}');
+});
+
+describe('without Pro', () => {
+  test('a saved drawing can still be inserted', async () => {
+    await launchWithSigns();
+
+    await pressButton('Insert Star');
+
+    expect(getMessageText()).toBe('GO {Crown}{Star}');
+  });
+
+  test.each([
+    ['New drawing', 'Grid of 9 by 7, 0 dots lit'],
+    ['Edit Crown', 'Grid of 5 by 7, 21 dots lit']
+  ])('"%s" reaches the dot editor through a purchase', async (buttonName, expectedGridLabel) => {
+    await launchWithSigns();
+
+    await pressButton(buttonName);
+    await buyPro();
+
+    expect(screen.getByLabelText(expectedGridLabel)).toBeOnTheScreen();
+  });
+});
+
+describe('renaming', () => {
+  test('rewrites the token in a stored sign without changing its edit date', async () => {
+    const { storage } = await launchWithSigns();
+
+    await enterNewName(' Gold  hat ');
+    await pressButton('Save');
+
+    expect(readStoredValues(storage, 'sign')).toMatchObject([
+      { lines: ['GO {Gold hat}'], updatedAt: '2027-01-02T12:00:00.000Z' }
+    ]);
+  });
+
+  test('rewrites the token in the open sign editor', async () => {
+    await launchWithSigns();
+
+    await enterNewName('Hat');
+    await pressButton('Save');
+    await pressButton('Insert Hat');
+
+    expect(getMessageText()).toBe('GO {Hat}{Hat}');
+  });
+
+  test.each([
+    ['star', 'Another drawing already has this name.'],
+    ['{Hat}', 'Use a name without { or }.'],
+    ['\u200E', 'Enter a name.']
+  ])('refuses the name %j', async (name, expectedError) => {
+    await launchWithSigns();
+
+    await enterNewName(name);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  });
+
+  test('refuses a name that would make a sign too long', async () => {
+    await launchWithSigns([createSign({ lines: ['{Crown}'.padEnd(500, '!')] })]);
+
+    await enterNewName('Crowns');
+
+    expect(screen.getByText(/“Go team” would go over/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+});
+
+describe('deleting', () => {
+  test('says how many signs use the drawing', async () => {
+    const { dialogs } = await launchWithSigns([
+      createSign({ lines: ['{Crown}{Crown}'] }),
+      createSign({ id: 'sign-2', name: 'King', lines: ['KING {Crown}'] }),
+      createSign({ id: 'sign-3', name: 'Plain', lines: ['Crown'] })
+    ]);
+
+    await chooseMenuItem('Delete');
+
+    expect(dialogs.requestConfirmation.mock.lastCall[0].message).toBe(
+      '2 signs use this drawing. They will show the text {Crown} instead.'
+    );
+  });
+
+  test.each([
+    [true, ['Star']],
+    [false, ['Crown', 'Star']]
+  ])('with the answer %s leaves %j', async (isConfirmed, expectedNames) => {
+    const { dialogs, storage } = await launchWithSigns();
+    dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+    await chooseMenuItem('Delete');
+
+    expect(readStoredValues(storage, 'pattern').map(({ name }) => name)).toEqual(expectedNames);
+  });
+});
