@@ -6,29 +6,32 @@ import ScrollBody from '../common/ScrollBody';
 import PreviewStage from './PreviewStage';
 
 /**
- * The preview above `children`, or beside them in landscape. On an upright phone the preview keeps
- * one height for every shape, so the options do not move, unless `hasLargePreview` is set.
+ * The preview above `children`, or beside them in landscape. On an upright phone the preview and
+ * its notice share a fixed height, so the options never move, unless `hasLargePreview` is set.
  */
 export default function ExportLayout({
   aspect,
   preview,
+  previewNotice,
   hasLargePreview,
   notice,
   actionBar,
   children
 }) {
-  const { width, isLandscape, isWide } = useWindowLayout();
+  const { width, isLandscape, isTablet, isWide } = useWindowLayout();
   const compactHeight = (width - 2 * SPACING.lg) / ASPECT_RATIOS[DEFAULT_EXPORT_OPTIONS.aspect];
+  const isSideBySide = isLandscape && !(isTablet && hasLargePreview);
   const stageSize = isWide || hasLargePreview ? styles.largeStage : { height: compactHeight };
 
   return (
-    <View style={[styles.container, isLandscape && styles.landscape]}>
-      <PreviewStage aspect={aspect} style={[styles.stage, stageSize]}>
-        {preview}
-      </PreviewStage>
-      <View style={isLandscape ? styles.sideColumn : styles.bottomColumn}>
+    <View style={[styles.container, isSideBySide && styles.sideBySide]}>
+      <View style={[styles.stage, stageSize, !isLandscape && styles.contentWidth]}>
+        <PreviewStage aspect={aspect}>{preview}</PreviewStage>
+        {previewNotice}
+      </View>
+      <View style={isSideBySide ? styles.sideColumn : styles.bottomColumn}>
         <ScrollBody contentStyle={styles.content}>{children}</ScrollBody>
-        {notice && <View style={styles.notice}>{notice}</View>}
+        {notice && <View style={[styles.notice, styles.contentWidth]}>{notice}</View>}
         {actionBar}
       </View>
     </View>
@@ -37,17 +40,12 @@ export default function ExportLayout({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'space-between' },
-  landscape: { flexDirection: 'row' },
-  stage: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  sideBySide: { flexDirection: 'row' },
+  stage: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, marginBottom: SPACING.md },
   largeStage: { flex: 1.2 },
   sideColumn: { flex: 1, maxWidth: 440 },
   bottomColumn: { flexShrink: 1 },
-  content: { justifyContent: 'center', gap: SPACING.md, paddingBottom: SPACING.md },
-  notice: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm
-  }
+  content: { justifyContent: 'center', paddingBottom: SPACING.md },
+  contentWidth: { alignSelf: 'center', width: '100%', maxWidth: SIZES.contentMaxWidth },
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }
 });

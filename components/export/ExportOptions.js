@@ -1,13 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ASPECT_RATIOS, EXPORT_WIDTHS, FRAME_RATES, MIME_TYPES } from '../../constants/export';
+import {
+  ASPECT_RATIOS,
+  EXPORT_WIDTHS,
+  FRAME_RATES,
+  MAX_DURATION_S,
+  MIME_TYPES,
+  MIN_DURATION_S
+} from '../../constants/export';
 import { SPACING } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
 import LinkRow from '../common/LinkRow';
 import ProBadge from '../common/ProBadge';
 import RowGroup from '../common/RowGroup';
+import Section from '../common/Section';
 import SwitchRow from '../common/SwitchRow';
-import DurationSection from './DurationSection';
+import ValueSlider from '../common/ValueSlider';
 import OptionSection from './OptionSection';
 
 /** `form` is the result of useExportOptions. */
@@ -16,9 +24,11 @@ export default function ExportOptions({ form }) {
   const { isTablet, isLandscape } = useWindowLayout();
   const { options, geometry, setOption } = form;
   const hasTwoColumns = isTablet && !isLandscape;
-  const pairStyle = hasTwoColumns ? styles.row : styles.column;
+  const columnStyle = { gap: isTablet ? SPACING.xl : SPACING.sm };
+  const pairStyle = hasTwoColumns ? styles.row : columnStyle;
   const sectionProps = { form, style: hasTwoColumns && styles.cell };
   const isGif = options.format === 'gif';
+  const durationText = t('export.seconds', { durationS: options.durationS });
 
   function describeTransparency() {
     if (!isGif) return t('export.options.transparentUnavailable');
@@ -26,7 +36,7 @@ export default function ExportOptions({ form }) {
   }
 
   return (
-    <>
+    <View style={columnStyle}>
       <View style={pairStyle}>
         <OptionSection
           {...sectionProps}
@@ -45,11 +55,17 @@ export default function ExportOptions({ form }) {
         />
         <OptionSection {...sectionProps} name="fps" values={FRAME_RATES} />
       </View>
-      <DurationSection
-        durationS={options.durationS}
-        loopDurationS={form.loopDurationS}
-        onChange={(durationS) => setOption('durationS', durationS)}
-      />
+      <Section label={t('export.options.duration')} detail={durationText}>
+        <ValueSlider
+          label={t('export.options.duration')}
+          value={options.durationS}
+          valueText={durationText}
+          minimum={MIN_DURATION_S}
+          maximum={MAX_DURATION_S}
+          onChange={(durationS) => setOption('durationS', durationS)}
+          style={styles.slider}
+        />
+      </Section>
       <RowGroup>
         <SwitchRow
           label={t('export.options.transparent')}
@@ -67,12 +83,12 @@ export default function ExportOptions({ form }) {
           </LinkRow>
         )}
       </RowGroup>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.xl },
-  cell: { flex: 1 }
+  cell: { flex: 1 },
+  slider: { marginVertical: -SPACING.sm }
 });

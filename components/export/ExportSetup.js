@@ -5,6 +5,7 @@ import ActionBar from '../common/ActionBar';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import LedPanel from '../panel/LedPanel';
+import CutOffNotice from './CutOffNotice';
 import ExportLayout from './ExportLayout';
 import ExportOptions from './ExportOptions';
 import ExportProgress from './ExportProgress';
@@ -13,7 +14,7 @@ import ExportProgress from './ExportProgress';
 export default function ExportSetup({ form, job, onStart, onCancel }) {
   const { t } = useTranslation();
   const { encoder } = useServices();
-  const { options, geometry } = form;
+  const { options, geometry, loopDurationS, setOption } = form;
   const format = t(`export.formats.${options.format}`);
   const isRendering = job.status === 'rendering';
   const isEncoderMissing = options.format === 'mp4' && !encoder.isAvailable;
@@ -27,6 +28,12 @@ export default function ExportSetup({ form, job, onStart, onCancel }) {
       rowCount={geometry.rowCount}
       isPaused={isRendering}
       style={styles.panel}
+    />
+  );
+  const cutOffNotice = options.durationS < loopDurationS && !isRendering && (
+    <CutOffNotice
+      loopDurationS={loopDurationS}
+      onAccept={() => setOption('durationS', loopDurationS)}
     />
   );
   const button = isRendering ? (
@@ -43,6 +50,7 @@ export default function ExportSetup({ form, job, onStart, onCancel }) {
     <ExportLayout
       aspect={options.aspect}
       preview={preview}
+      previewNotice={cutOffNotice}
       hasLargePreview={isRendering}
       notice={error && <Notice tone="danger" message={t(`export.errors.${error}`)} />}
       actionBar={<ActionBar>{button}</ActionBar>}

@@ -3,14 +3,14 @@ import { ASPECT_RATIOS } from '../../constants/export';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import PanelFrame from '../common/PanelFrame';
 
-/** Centres the largest frame of shape `aspect` in the box given by `style`. */
-export default function PreviewStage({ aspect, style, children }) {
+/** Centres the largest frame of shape `aspect` in the available space. */
+export default function PreviewStage({ aspect, children }) {
   const [size, handleLayout] = useMeasuredSize();
   const aspectRatio = ASPECT_RATIOS[aspect];
   const width = size && Math.min(size.width, size.height * aspectRatio);
 
   return (
-    <View onLayout={handleLayout} style={[styles.stage, style]}>
+    <View onLayout={handleLayout} style={styles.stage}>
       {size && (
         <PanelFrame style={[styles.frame, { width, height: width / aspectRatio }]}>
           {children}
@@ -21,6 +21,6 @@ export default function PreviewStage({ aspect, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: { position: 'absolute' }
 });

@@ -114,7 +114,7 @@ describe('the duration', () => {
   test('says what to do about a message longer than 30 s', async () => {
     await openExport({ sign: createSign({ lines: ['A'.repeat(200)] }) });
 
-    expect(screen.getByText(/It takes 61 s to scroll by, so shorten it/)).toBeVisible();
+    expect(screen.getByText(/It needs 61 s, so shorten it/)).toBeVisible();
   });
 });
 
