@@ -23,7 +23,7 @@ export const EFFECTS = {
   },
   volumeWave: {
     settings: ['color', 'sensitivity'],
-    defaults: { color: LED_COLORS.green },
+    defaults: { color: LED_COLORS.green, sensitivity: 40 },
     needsMicrophone: true
   }
 };

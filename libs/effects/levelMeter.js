@@ -7,6 +7,8 @@ const GAIN_DB_PER_SENSITIVITY_STEP = 0.4;
 
 /** The time that a level takes to move outwards by one bar. */
 const SHIFT_INTERVAL_MS = 60;
+/** The fraction of a level that reaches the next bar, which tapers the wave towards the edges. */
+const SHIFT_GAIN = 0.88;
 // In full scales per millisecond. The slow fall keeps fast rhythms from flashing the meter.
 const LEVEL_FALL_RATE = 0.0009;
 const PEAK_FALL_RATE = 0.0005;
@@ -39,8 +41,9 @@ export function advanceMeter({ bars, sinceShiftMs }, soundLevel, deltaMs) {
   return {
     sinceShiftMs: (sinceShiftMs + deltaMs) % SHIFT_INTERVAL_MS,
     bars: bars.map((bar, index) => {
-      const level = index === 0 ? centerLevel : bars[Math.max(0, index - shiftCount)].level;
-      return advanceBar(bar, level, deltaMs);
+      const offset = Math.min(index, shiftCount);
+      const shiftedLevel = bars[index - offset].level * SHIFT_GAIN ** offset;
+      return advanceBar(bar, index === 0 ? centerLevel : shiftedLevel, deltaMs);
     })
   };
 }

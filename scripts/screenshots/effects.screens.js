@@ -1,13 +1,18 @@
+import { readFileSync } from 'node:fs';
 import strings from '../../locales/en/effects.json';
 import {
+  computeBrightness,
   dragSliderToEnd,
   openEffects,
   startEffect,
   tapLight
 } from '../../test/e2e/support/effects';
+import { expect } from '../../test/e2e/support/fixtures';
 import { test } from './fixtures';
 
 const THUMBNAIL_COUNT = Object.keys(strings.names).length;
+/** These are dark between flashes, so they are captured again until the picture is this bright. */
+const MIN_BRIGHTNESS = { beatFlash: 25, police: 30, strobe: 200, volumeWave: 30 };
 
 test('effects tab', async ({ app, page, captureScreen }) => {
   await app.launch();
@@ -48,12 +53,16 @@ test('effects without a microphone', async ({ app, page, captureScreen }) => {
   await captureScreen('effects-microphone-error');
 });
 
-test('full-screen effects', async ({ app, page, captureScreen }) => {
+test('full-screen effects', async ({ app, page, captureScreen }, { project }) => {
   await openEffects(app, page);
   for (const effect of Object.keys(strings.names)) {
     await startEffect(app, effect);
     await app.getControl('button', 'Show controls').waitFor();
-    await captureScreen(`effect-${effect}`);
+    await expect(async () => {
+      await captureScreen(`effect-${effect}`);
+      const pngBytes = readFileSync(`screenshots/${project.name}/effect-${effect}.png`);
+      expect(computeBrightness(pngBytes)).toBeGreaterThan(MIN_BRIGHTNESS[effect] ?? 0);
+    }).toPass();
     await app.pressButton('Show controls');
     await app.pressButton('Exit full screen');
   }

@@ -1,3 +1,4 @@
+import { PNG } from 'pngjs';
 import { EFFECT_NAMES } from '../../../constants/effects';
 import { createDefaultPreset } from '../../../libs/effects/presets';
 import strings from '../../../locales/en/effects.json';
@@ -38,4 +39,10 @@ export function tapLight(page) {
   return page
     .getByRole('button', { name: /^(Show|Hide) controls$/ })
     .click({ position: { x: 200, y: 60 } });
+}
+
+/** Returns the mean of a PNG's colour channels, from 0 to 255. */
+export function computeBrightness(pngBytes) {
+  const channels = PNG.sync.read(pngBytes).data.filter((_, index) => index % 4 !== 3);
+  return Math.round(channels.reduce((sum, value) => sum + value, 0) / channels.length);
 }

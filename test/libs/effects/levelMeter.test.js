@@ -27,6 +27,10 @@ test('a sound moves outwards by one bar every 60 ms', () => {
   ]);
 });
 
+test('a level loses 12% at each bar', () => {
+  expect(getBarsAfterImpulse(120)[2].level / getBarsAfterImpulse(60)[1].level).toBeCloseTo(0.88);
+});
+
 test('the peak holds while the level falls', () => {
   expect(getBarsAfterImpulse(800)[0]).toMatchObject({ level: expect.closeTo(0.28), peak: 1 });
 });
