@@ -13,7 +13,7 @@ const NOTICES = {
 };
 
 /** Explains why a purchase or restore unlocked nothing. */
-export default function CheckoutNotice({ failureReason, onRetry }) {
+export default function CheckoutNotice({ failureReason, onRetry, style }) {
   const { t } = useTranslation();
   const notice = NOTICES[failureReason];
   if (!notice) return null;
@@ -23,6 +23,7 @@ export default function CheckoutNotice({ failureReason, onRetry }) {
       tone={notice.tone}
       message={t(`pro.failures.${failureReason}`)}
       action={notice.canRetry && { label: t('common.tryAgain'), onPress: onRetry }}
+      style={style}
     />
   );
 }

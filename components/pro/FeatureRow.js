@@ -5,6 +5,7 @@ import AppText from '../common/AppText';
 
 export default function FeatureRow({
   label,
+  description,
   freeCell,
   proCell,
   isHighlighted = false,
@@ -14,9 +15,14 @@ export default function FeatureRow({
   return (
     <View style={[styles.row, isHighlighted && styles.highlightedRow, style]} {...viewProps}>
       {isHighlighted && <View style={styles.marker} />}
-      <AppText variant={isHighlighted ? 'bodyStrong' : 'body'} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.labelCell}>
+        <AppText variant={isHighlighted || description ? 'bodyStrong' : 'body'}>{label}</AppText>
+        {Boolean(description) && (
+          <AppText variant="caption" color={COLORS.secondaryText}>
+            {description}
+          </AppText>
+        )}
+      </View>
       <View style={styles.freeCell}>{freeCell}</View>
       <View style={styles.proCell}>{proCell}</View>
     </View>
@@ -41,7 +47,7 @@ const styles = StyleSheet.create({
     width: 3,
     backgroundColor: COLORS.accent
   },
-  label: { flex: 3 },
+  labelCell: { flex: 3, paddingVertical: 3 },
   freeCell: { flex: 1, alignItems: 'center' },
   proCell: { flex: 2, alignItems: 'center' }
 });

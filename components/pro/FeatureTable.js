@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FREE_SIGN_LIMIT, PRO_FEATURES } from '../../constants/pro';
 import { COLORS } from '../../constants/theme';
+import useWindowLayout from '../../hooks/useWindowLayout';
 import Card from '../common/Card';
 import ProBadge from '../common/ProBadge';
 import FeatureRow from './FeatureRow';
@@ -18,6 +19,7 @@ function getTierValues(feature, t) {
 /** Compares Free with Pro. The rows grow to fill the available height. */
 export default function FeatureTable({ highlightedFeature }) {
   const { t } = useTranslation();
+  const { isTablet } = useWindowLayout();
 
   function renderRow(feature) {
     const label = t(`pro.features.${feature}`);
@@ -31,6 +33,7 @@ export default function FeatureTable({ highlightedFeature }) {
         role="listitem"
         aria-label={isHighlighted ? t('pro.table.highlightedRow', { summary }) : summary}
         label={label}
+        description={isTablet && t(`pro.featureDescriptions.${feature}`)}
         freeCell={<FeatureValue value={free} />}
         proCell={<FeatureValue value={pro} isEmphasized />}
         isHighlighted={isHighlighted}

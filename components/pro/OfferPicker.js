@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { COLORS } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
 import AppText from '../common/AppText';
-import Grid from '../common/Grid';
 import OfferTile from './OfferTile';
 
 /** The offers, followed by the renewal terms of the selected one. */
@@ -13,11 +12,7 @@ export default function OfferPicker({ offers, selectedOffer, disabled, onSelect 
 
   return (
     <>
-      <Grid
-        role="radiogroup"
-        aria-label={t('pro.plans')}
-        columnCount={isTablet && isLandscape ? 1 : 2}
-      >
+      <View role="radiogroup" aria-label={t('pro.plans')} style={styles.tiles}>
         {offers.map((offer) => (
           <OfferTile
             key={offer.productType}
@@ -25,9 +20,10 @@ export default function OfferPicker({ offers, selectedOffer, disabled, onSelect 
             isSelected={offer === selectedOffer}
             disabled={disabled && offer !== selectedOffer}
             onSelect={() => onSelect(offer.productType)}
+            style={isTablet && isLandscape ? styles.fullWidthTile : styles.halfWidthTile}
           />
         ))}
-      </Grid>
+      </View>
       <AppText variant="caption" color={COLORS.secondaryText} style={styles.terms}>
         {t(`pro.products.${selectedOffer.productType}.terms`)}
       </AppText>
@@ -36,5 +32,14 @@ export default function OfferPicker({ offers, selectedOffer, disabled, onSelect 
 }
 
 const styles = StyleSheet.create({
+  tiles: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACING.sm
+  },
+  fullWidthTile: { flexBasis: '100%' },
+  halfWidthTile: { flexBasis: '40%' },
   terms: { fontSize: 12, lineHeight: 16, textAlign: 'center' }
 });

@@ -6,7 +6,12 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import RadioPressable from '../common/RadioPressable';
 
-export default function OfferTile({ offer: { productType, price }, isSelected, ...radioProps }) {
+export default function OfferTile({
+  offer: { productType, price },
+  isSelected,
+  style,
+  ...radioProps
+}) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
   const name = t(`pro.products.${productType}.name`);
@@ -16,16 +21,19 @@ export default function OfferTile({ offer: { productType, price }, isSelected, .
     <RadioPressable
       label={t('pro.offer', { name, price: priceLabel })}
       isSelected={isSelected}
-      style={[styles.tile, isTablet && styles.tabletTile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isTablet && styles.tabletTile, isSelected && styles.selectedTile, style]}
       {...radioProps}
     >
       <View style={styles.nameRow}>
-        <AppText variant="captionStrong" color={isSelected ? COLORS.accent : COLORS.secondaryText}>
+        <AppText
+          variant={isTablet ? 'bodyStrong' : 'captionStrong'}
+          color={isSelected ? COLORS.accent : COLORS.secondaryText}
+        >
           {name}
         </AppText>
         {isSelected && <Icon name="check-circle" size={16} color={COLORS.accent} />}
       </View>
-      <AppText variant={isTablet ? 'header' : 'bodyStrong'}>{priceLabel}</AppText>
+      <AppText variant={isTablet ? 'heading' : 'bodyStrong'}>{priceLabel}</AppText>
     </RadioPressable>
   );
 }
@@ -33,6 +41,7 @@ export default function OfferTile({ offer: { productType, price }, isSelected, .
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderWidth: 2,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import useWindowLayout from '../../hooks/useWindowLayout';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
@@ -10,6 +11,7 @@ const MIN_HEIGHT = 150;
 
 export default function OffersPlaceholder({ hasFailed }) {
   const { t } = useTranslation();
+  const { isTablet } = useWindowLayout();
 
   if (!hasFailed) {
     return (
@@ -21,8 +23,8 @@ export default function OffersPlaceholder({ hasFailed }) {
   }
   return (
     <Card accessible role="alert" style={styles.card}>
-      <Icon name="cloud-off-outline" size={28} color={COLORS.warning} />
-      <AppText variant="bodyStrong">{t('pro.offersFailedTitle')}</AppText>
+      <Icon name="cloud-off-outline" size={isTablet ? 56 : 28} color={COLORS.warning} />
+      <AppText variant={isTablet ? 'heading' : 'bodyStrong'}>{t('pro.offersFailedTitle')}</AppText>
       <AppText variant="caption" color={COLORS.secondaryText} style={styles.message}>
         {t('pro.offersFailedMessage')}
       </AppText>
@@ -31,6 +33,12 @@ export default function OffersPlaceholder({ hasFailed }) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, minHeight: MIN_HEIGHT },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: MIN_HEIGHT
+  },
   message: { textAlign: 'center' }
 });

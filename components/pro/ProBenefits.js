@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FREE_SIGN_LIMIT } from '../../constants/pro';
 import { SPACING } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
+import { useEntitlementStore } from '../../stores/entitlementStore';
 import AppText from '../common/AppText';
 import ScrollBody from '../common/ScrollBody';
 import FeatureTable from './FeatureTable';
@@ -12,9 +13,10 @@ import ProBanner from './ProBanner';
 const BANNER_MIN_WINDOW_HEIGHT = 740;
 
 /** `feature` is the locked feature that the user tapped, if any. */
-export default function ProBenefits({ feature, isPro }) {
+export default function ProBenefits({ feature }) {
   const { t } = useTranslation();
   const { height, isTablet } = useWindowLayout();
+  const isPro = useEntitlementStore((state) => state.isPro);
   const headlineKey = isPro ? 'owned' : (feature ?? 'default');
 
   return (

@@ -1,4 +1,5 @@
 import { buyPro, launchAsPro, openProScreen } from '../../test/e2e/support/pro';
+import { createSigns } from '../../test/support/signs';
 import { test } from './fixtures';
 
 const LONG_DELAY_MS = 600000;
@@ -59,4 +60,24 @@ test('lifetime owner', async ({ app, captureScreen }) => {
   await launchAsPro(app);
   await openProScreen(app);
   await captureScreen('pro-lifetime');
+});
+
+test('locked feature', async ({ app, captureScreen }) => {
+  await app.launch({ sign: createSigns(3) });
+  await app.pressButton('New sign');
+  await captureScreen('pro-highlighted');
+
+  await buyPro(app);
+  await captureScreen('pro-unlocked');
+});
+
+test('long prices', async ({ app, page, captureScreen }) => {
+  await app.launch();
+  await page.evaluate(async () => {
+    const { billing } = window.dotglow;
+    const offers = await billing.getOffers();
+    billing.getOffers = async () => offers.map((offer) => ({ ...offer, price: 'Rp 159.000,00' }));
+  });
+  await openProScreen(app);
+  await captureScreen('pro-long-prices');
 });

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import useOffers from '../../hooks/pro/useOffers';
 import { BILLING_FAILURES } from '../../libs/billing/errors';
 import Button from '../common/Button';
 import CheckoutNotice from './CheckoutNotice';
 import OfferPicker from './OfferPicker';
 import OffersPlaceholder from './OffersPlaceholder';
-import PlanPanel from './PlanPanel';
+import ProLayout from './ProLayout';
 
 const DEFAULT_PRODUCT_TYPE = 'yearly';
 
 /** `checkout` is the result of useCheckout. */
-export default function PurchasePanel({ checkout }) {
+export default function PurchaseView({ feature, checkout }) {
   const { t } = useTranslation();
   const { offers, hasFailed, loadOffers } = useOffers();
   const [productType, setProductType] = useState(DEFAULT_PRODUCT_TYPE);
@@ -30,12 +32,16 @@ export default function PurchasePanel({ checkout }) {
     return { label: t('pro.continueWithPrice', { price }), onPress: purchaseSelectedOffer };
   }
 
+  const notice = (
+    <CheckoutNotice
+      failureReason={request.failureReason}
+      onRetry={request.name === 'restore' ? restorePurchases : purchaseSelectedOffer}
+      style={styles.notice}
+    />
+  );
+
   return (
-    <PlanPanel button={<Button {...getButtonProps()} />}>
-      <CheckoutNotice
-        failureReason={request.failureReason}
-        onRetry={request.name === 'restore' ? restorePurchases : purchaseSelectedOffer}
-      />
+    <ProLayout feature={feature} notice={notice} button={<Button {...getButtonProps()} />}>
       {offers ? (
         <OfferPicker
           offers={offers}
@@ -46,6 +52,10 @@ export default function PurchasePanel({ checkout }) {
       ) : (
         <OffersPlaceholder hasFailed={hasFailed} />
       )}
-    </PlanPanel>
+    </ProLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md }
+});

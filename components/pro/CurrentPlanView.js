@@ -5,10 +5,10 @@ import { isSubscription } from '../../libs/entitlement/entitlement';
 import { useEntitlementStore } from '../../stores/entitlementStore';
 import Button from '../common/Button';
 import CurrentPlanCard from './CurrentPlanCard';
-import PlanPanel from './PlanPanel';
+import ProLayout from './ProLayout';
 
 /** Replaces the offers for a Pro user, who must not be able to buy a second plan. */
-export default function CurrentPlanPanel({ onDone }) {
+export default function CurrentPlanView({ onDone }) {
   const { t } = useTranslation();
   const { billing, links } = useServices();
   const entitlement = useEntitlementStore((state) => state.entitlement);
@@ -24,8 +24,8 @@ export default function CurrentPlanPanel({ onDone }) {
     : { label: t('common.done'), onPress: onDone };
 
   return (
-    <PlanPanel button={<Button {...buttonProps} />}>
+    <ProLayout button={<Button {...buttonProps} />}>
       <CurrentPlanCard productType={entitlement.productType} />
-    </PlanPanel>
+    </ProLayout>
   );
 }
