@@ -3,7 +3,7 @@ import { COLORS } from '../../constants/theme';
 import SegmentDigits from '../common/SegmentDigits';
 import BoardText from './BoardText';
 
-const SUPERSCRIPT_SIZE_RATIO = 0.6;
+const SUPERSCRIPT_SIZE_RATIO = 0.55;
 
 /** The cell of `team` in a `column` of layoutScoreTable, with digits `size` points high. */
 export default function ScoreTableCell({ column, team, teamColor, size }) {

@@ -6,20 +6,30 @@ import { hasNextPoint } from '../../libs/scoring/labels';
 import { countPointDigits, formatPoints } from '../../libs/scoring/scoreboard';
 import { getTeam } from '../../libs/scoring/teams';
 import { countNameCharacters, fitTextSize } from '../../libs/scoring/text/textSize';
+import { measureSegmentText } from '../../libs/text/segmentText';
 import FittedDigits from '../common/FittedDigits';
 import BoardText from './BoardText';
 import ServeRole from './ServeRole';
 
 const MAX_NAME_SIZE = 24;
-/** From this aspect ratio, the digits are beside the name instead of below it. */
-const MIN_HORIZONTAL_ASPECT_RATIO = 1.5;
+const CAPTION_LINE_HEIGHT = 34;
+/** The digits go below the name only if that makes them larger by this factor. */
+const MIN_VERTICAL_GAIN = 1.25;
 const SIDE_CAPTION_WIDTH_RATIO = 0.42;
 /** Relative to the width. It keeps the name next to the digits in a tall box. */
 const MAX_DIGITS_HEIGHT_RATIO = 0.8;
 
+function shouldLayOutHorizontally(match, { width, height }, scale) {
+  const widthEm = measureSegmentText('0') * countPointDigits(match);
+  const captionHeight = (hasNextPoint(match) ? 2 : 1) * CAPTION_LINE_HEIGHT * scale;
+  const horizontalSize = Math.min(height, (width * (1 - SIDE_CAPTION_WIDTH_RATIO)) / widthEm);
+  const verticalSize = Math.min(height - captionHeight, width / widthEm);
+  return verticalSize < horizontalSize * MIN_VERTICAL_GAIN;
+}
+
 function computeLayout(match, { width, height }, scale) {
   const maxSize = MAX_NAME_SIZE * scale;
-  if (width / height >= MIN_HORIZONTAL_ASPECT_RATIO) {
+  if (shouldLayOutHorizontally(match, { width, height }, scale)) {
     const captionWidth = width * SIDE_CAPTION_WIDTH_RATIO;
     const nameSize = fitTextSize(countNameCharacters(match), captionWidth, maxSize);
     return { isHorizontal: true, captionWidth, nameSize };

@@ -4,7 +4,8 @@ import { getSetTableRow, hasPeriods } from './scoreboard';
 import { isPlayedInSets } from './setRules';
 
 const COLUMN_GAP_EM = 0.65;
-const SUPERSCRIPT_DIGIT_EM = 0.42;
+const SUPERSCRIPT_DIGIT_EM = 0.36;
+const SUPERSCRIPT_MARGIN_EM = 0.4;
 
 function listCells(match, team) {
   const periodCells = hasPeriods(match) ? getSetTableRow(match, team) : [];
@@ -17,7 +18,9 @@ function listCells(match, team) {
 function measureColumn(cells, minGapEm) {
   const valueEm = Math.max(...cells.map(({ value }) => measureSegmentText(String(value))));
   const digitCount = Math.max(...cells.map(({ superscript }) => String(superscript ?? '').length));
-  return { valueEm, gapEm: Math.max(minGapEm, digitCount * SUPERSCRIPT_DIGIT_EM) };
+  const superscriptEm =
+    digitCount > 0 ? digitCount * SUPERSCRIPT_DIGIT_EM + SUPERSCRIPT_MARGIN_EM : 0;
+  return { valueEm, gapEm: Math.max(minGapEm, superscriptEm) };
 }
 
 /**

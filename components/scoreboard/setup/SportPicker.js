@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPORT_IDS, SPORTS } from '../../../constants/sports';
 import { COLORS } from '../../../constants/theme';
 import useBoardScale from '../../../hooks/scoreboard/useBoardScale';
@@ -10,16 +10,23 @@ import Icon from '../../common/Icon';
 import OptionTile from '../../common/OptionTile';
 
 const ICON_SIZE = 28;
+/** Above this system text scale, 'Badminton' needs a wider tile. */
+const MAX_FONT_SCALE_FOR_FOUR_COLUMNS = 1;
 
 export default function SportPicker() {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const scale = useBoardScale();
   const selectedSport = useMatchSetupStore((state) => state.setup.sport);
   const updateSetup = useMatchSetupStore((state) => state.updateSetup);
 
   return (
-    <Grid role="radiogroup" aria-label={t('scoreboard.setup.sport')} columnCount={4}>
+    <Grid
+      role="radiogroup"
+      aria-label={t('scoreboard.setup.sport')}
+      columnCount={fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS ? 3 : 4}
+    >
       {SPORT_IDS.map((sport) => (
         <OptionTile
           key={sport}
