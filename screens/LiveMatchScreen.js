@@ -24,7 +24,7 @@ export default function LiveMatchScreen({ navigation }) {
 
   useEffect(() => {
     if (isFocused && match.status === 'finished') {
-      navigation.replace(ROUTES.matchSummary, { matchId: match.id });
+      navigation.replace(ROUTES.matchSummary, { matchId: match.id, hasJustFinished: true });
     }
   }, [isFocused, match.id, match.status, navigation]);
 

@@ -13,12 +13,13 @@ import { describeResult } from '../libs/scoring/text/resultText';
 import { useMatchStore } from '../stores/matchStore';
 
 export default function MatchSummaryScreen({ route }) {
+  const { matchId, hasJustFinished = false } = route.params;
   const { t } = useTranslation();
   const { sharing } = useServices();
   const scale = useBoardScale();
   const results = useMatchStore((state) => state.results);
   // Read once: Undo removes the result while this screen is still sliding away.
-  const [match] = useState(() => results.find(({ id }) => id === route.params.matchId));
+  const [match] = useState(() => results.find(({ id }) => id === matchId));
 
   const header = (
     <ScreenHeader title={t('scoreboard.summary.title')} isModal>
@@ -37,7 +38,7 @@ export default function MatchSummaryScreen({ route }) {
         header={<OutcomePanel match={match} scale={scale} />}
         details={<MatchDetails match={match} />}
       />
-      <SummaryActions match={match} />
+      <SummaryActions match={match} hasJustFinished={hasJustFinished} />
     </Screen>
   );
 }

@@ -31,6 +31,7 @@ export default function ResultsScreen({ navigation }) {
           key={columnCount}
           data={results}
           numColumns={columnCount}
+          initialNumToRender={6}
           windowSize={5}
           renderItem={({ item }) => (
             <ResultCard match={item} style={isWide ? styles.halfCell : styles.cell} />

@@ -27,7 +27,7 @@ export default function Tally({ match, unit, getValue, digitSize }) {
               text={value.padStart(digitCount)}
               label={t('scoreboard.tallies.value', { label, name, value })}
               color={color}
-              style={styles.digits}
+              style={[styles.digits, { maxWidth: digitCount * digitSize * scale }]}
             />
           );
         })}
@@ -38,6 +38,6 @@ export default function Tally({ match, unit, getValue, digitSize }) {
 
 const styles = StyleSheet.create({
   tally: { gap: SPACING.sm },
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.md },
   digits: { flex: 1 }
 });

@@ -9,15 +9,15 @@ import Button from '../../common/Button';
 /** A tap this soon after the summary opens was meant for the live screen. */
 const STRAY_TAP_DELAY_MS = 1000;
 
-export default function SummaryActions({ match }) {
+export default function SummaryActions({ match, hasJustFinished }) {
   const { t } = useTranslation();
   const { undoLastAction } = useMatchControls();
   const { resumeMatch, startMatch } = useMatchLauncher();
   const isLatestMatch = useMatchStore((state) => state.match?.id === match.id);
-  const [isRematchEnabled, setIsRematchEnabled] = useState(!isLatestMatch);
+  const [isDisabled, setIsDisabled] = useState(hasJustFinished);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsRematchEnabled(true), STRAY_TAP_DELAY_MS);
+    const timer = setTimeout(() => setIsDisabled(false), STRAY_TAP_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -29,11 +29,17 @@ export default function SummaryActions({ match }) {
   return (
     <ActionBar weights={[1, 2]}>
       {isLatestMatch && (
-        <Button variant="secondary" icon="undo" label={t('common.undo')} onPress={reopenMatch} />
+        <Button
+          variant="secondary"
+          icon="undo"
+          label={t('common.undo')}
+          disabled={isDisabled}
+          onPress={reopenMatch}
+        />
       )}
       <Button
         label={t('scoreboard.summary.rematch')}
-        disabled={!isRematchEnabled}
+        disabled={isDisabled}
         onPress={() => startMatch(match)}
       />
     </ActionBar>

@@ -196,10 +196,10 @@ describe('after match point', () => {
     expect(sharing.shareText).toHaveBeenCalledWith('Home def. Away 6-0 6-0');
   });
 
-  test('ignores a stray tap on Rematch', async () => {
+  test.each(['Rematch', 'Undo'])('ignores a stray tap on %s', async (buttonName) => {
     await winMatch();
 
-    await pressButton('Rematch');
+    await pressButton(buttonName);
 
     expect(screen.getByText('Match summary')).toBeOnTheScreen();
   });
