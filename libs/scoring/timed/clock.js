@@ -47,7 +47,7 @@ export function splitReading(match, readingMs) {
 }
 
 /** Returns `{ clockMs, injuryMs }` at `nowMs`. */
-export function readClock(match, nowMs) {
+function readClock(match, nowMs) {
   const runMs = match.clockRunning ? Math.max(0, nowMs - Date.parse(match.clockStartedAt)) : 0;
   const changeMs = getClockType(match) === 'countdown' ? -runMs : runMs;
   return splitReading(match, match.clockMs + match.injuryMs + changeMs);
