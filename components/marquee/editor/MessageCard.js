@@ -22,7 +22,7 @@ export default function MessageCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, padding: SPACING.md, paddingTop: SPACING.xs },
+  card: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.xs },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   pill: { paddingHorizontal: SPACING.md }
 });
