@@ -20,7 +20,7 @@ export default function EditorActions({ hasDivider }) {
   }
 
   return (
-    <ActionBar weights={[3, 5]} hasDivider={hasDivider}>
+    <ActionBar weights={[2, 3]} hasDivider={hasDivider}>
       <Button
         variant="secondary"
         icon="export-variant"

@@ -7,7 +7,7 @@ import OptionTile from '../../common/OptionTile';
 import Section from '../../common/Section';
 
 /** In points at a font scale of 1. A narrower row holds half the tiles, so that labels fit. */
-const MIN_ROW_WIDTH = 284;
+const MIN_ROW_WIDTHS = { dotStyle: 270, gradient: 310, direction: 220, blink: 310 };
 
 /** A section of tiles for the style field `fieldName`, which also names its strings. */
 export default function StyleTiles({
@@ -23,7 +23,7 @@ export default function StyleTiles({
   const { fontScale } = useWindowDimensions();
   const [size, handleLayout] = useMeasuredSize();
   const isNarrow =
-    size !== null && size.width < MIN_ROW_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+    size !== null && size.width < MIN_ROW_WIDTHS[fieldName] * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <Section label={label}>
