@@ -1,3 +1,9 @@
-export function createFakeLinks() {
-  return { openSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) };
+import { createFakeIncomingLinks } from '../dev/fakeIncomingLinks';
+
+export function createFakeLinks(launchUrl) {
+  return {
+    ...createFakeIncomingLinks(launchUrl),
+    openSettings: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {})
+  };
 }

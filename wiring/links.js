@@ -1,3 +1,5 @@
+import useIncomingLinks from '../hooks/links/useIncomingLinks';
+
 export default {
   // { name, component, labelKey, icon }, or null
   tab: null,
@@ -6,5 +8,5 @@ export default {
   // ({ repository, createId }) => ({ storeName: store })
   createStores: () => ({}),
   // Hooks called once inside the NavigationContainer, for the app's whole life.
-  rootHooks: []
+  rootHooks: [useIncomingLinks]
 };
