@@ -56,5 +56,7 @@ module.exports = defineConfig([
     files: ['**/*.config.js', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node }
   },
+  // The rule resolves expo-audio to its web build, which has no AudioModule.AudioRecorder.
+  { files: ['services/microphone.js'], rules: { 'import/namespace': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } }
 ]);

@@ -1,15 +1,12 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { createSerialQueue } from '../libs/serialQueue';
 
 let previousBrightness;
-let lastBrightnessChange = Promise.resolve();
 
 // Changes run in order: a quick exit must not restore before the maximum has been set.
-function enqueueBrightnessChange(changeBrightness) {
-  lastBrightnessChange = lastBrightnessChange.then(changeBrightness, changeBrightness);
-  return lastBrightnessChange;
-}
+const enqueueBrightnessChange = createSerialQueue();
 
 async function maximizeBrightness() {
   previousBrightness = await Brightness.getBrightnessAsync();

@@ -9,9 +9,7 @@ import {
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { METERING_INTERVAL_MS, SILENCE_DB } from '../constants/effects';
-
-// ESLint checks members of the import against expo-audio's web build, which has no AudioRecorder.
-const nativeAudioModule = AudioModule;
+import { createSerialQueue } from '../libs/serialQueue';
 
 // The native constructor takes the platform's options at the top level.
 const RECORDER_OPTIONS = {
@@ -32,13 +30,8 @@ const MIXING_AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithO
 /** A recorder cannot meter without writing a file to this cache directory. */
 const RECORDING_DIRECTORY_NAME = Platform.select({ ios: 'ExpoAudio', android: 'Audio' });
 
-let lastOperation = Promise.resolve();
-
 // Operations run in order: a quick exit must not stop a recorder that is still starting.
-function enqueueOperation(runOperation) {
-  lastOperation = lastOperation.then(runOperation, runOperation);
-  return lastOperation;
-}
+const enqueueOperation = createSerialQueue();
 
 function deleteRecordings() {
   const directory = new Directory(Paths.cache, RECORDING_DIRECTORY_NAME);
@@ -62,7 +55,7 @@ function subscribe({ onLevel, onError }) {
 
   async function startRecorder() {
     await setAudioModeAsync({ ...MIXING_AUDIO_MODE, allowsRecording: true });
-    recorder = new nativeAudioModule.AudioRecorder(RECORDER_OPTIONS);
+    recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS);
     recorder.addListener('recordingStatusUpdate', (status) => {
       if (status.hasError) reportError(new Error(status.error));
     });

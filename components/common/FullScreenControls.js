@@ -23,18 +23,18 @@ export default function FullScreenControls({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const safeAreaPadding = useSafeAreaPadding();
-  const [isShown, setIsShown] = useState(true);
+  const [isVisible, setIsVisible] = useState(true);
   const [isTouched, setIsTouched] = useState(false);
-  const isVisible = isShown || isPinned;
+  if (isPinned && !isVisible) setIsVisible(true);
 
   useEffect(() => {
-    if (!isShown || isPinned || isTouched) return undefined;
-    const timer = setTimeout(() => setIsShown(false), HIDE_DELAY_MS);
+    if (!isVisible || isPinned || isTouched) return undefined;
+    const timer = setTimeout(() => setIsVisible(false), HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isShown, isPinned, isTouched]);
+  }, [isVisible, isPinned, isTouched]);
 
   function handleTap() {
-    setIsShown(isPinned || !isShown);
+    setIsVisible(!isVisible);
     onTap?.();
   }
 

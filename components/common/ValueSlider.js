@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { COLORS, SIZES } from '../../constants/theme';
 
+/** The system slider. Without `hasTrack` it draws only its thumb, over the caller's own track. */
 export default function ValueSlider({
   label,
   value,
@@ -10,9 +11,11 @@ export default function ValueSlider({
   maximum,
   step = 1,
   disabled = false,
+  hasTrack = true,
   onChange,
   style
 }) {
+  const filledColor = disabled ? COLORS.selected : COLORS.accent;
   return (
     <Slider
       aria-label={label}
@@ -26,8 +29,8 @@ export default function ValueSlider({
       disabled={disabled}
       tapToSeek
       onValueChange={onChange}
-      minimumTrackTintColor={disabled ? COLORS.selected : COLORS.accent}
-      maximumTrackTintColor={COLORS.border}
+      minimumTrackTintColor={hasTrack ? filledColor : 'transparent'}
+      maximumTrackTintColor={hasTrack ? COLORS.border : 'transparent'}
       thumbTintColor={disabled ? COLORS.selected : COLORS.white}
       style={[styles.slider, style]}
     />

@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { COLOR_STOPS } from '../../constants/effects';
 import { COLORS, RADII, SIZES } from '../../constants/theme';
 import { COLOR_STEPS, findColorStepIndex } from '../../libs/effects/colorScale';
+import ValueSlider from '../common/ValueSlider';
 import SliderSection from './SliderSection';
 
 const STOP_COLORS = Object.values(COLOR_STOPS);
@@ -37,21 +37,15 @@ export default function ColorSlider({ preset, disabledReason, onChange }) {
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         </Svg>
       </View>
-      <Slider
-        aria-label={label}
-        aria-disabled={isDisabled}
-        aria-valuenow={stepIndex}
-        aria-valuetext={disabledReason ?? valueText}
+      <ValueSlider
+        label={label}
         value={stepIndex}
-        maximumValue={COLOR_STEPS.length - 1}
-        step={1}
+        valueText={disabledReason ?? valueText}
+        minimum={0}
+        maximum={COLOR_STEPS.length - 1}
         disabled={isDisabled}
-        tapToSeek
-        onValueChange={(index) => onChange({ color: COLOR_STEPS[index].color })}
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        thumbTintColor={isDisabled ? COLORS.selected : COLORS.white}
-        style={styles.slider}
+        hasTrack={false}
+        onChange={(index) => onChange({ color: COLOR_STEPS[index].color })}
       />
     </SliderSection>
   );
@@ -65,6 +59,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADII.round
   },
-  disabledTrack: { opacity: 0.2 },
-  slider: { height: SIZES.touchTarget }
+  disabledTrack: { opacity: 0.2 }
 });

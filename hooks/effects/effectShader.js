@@ -1,15 +1,10 @@
-import { ImageFormat, processUniforms, Skia } from '@shopify/react-native-skia';
-import { PixelRatio } from 'react-native';
+import { processUniforms, Skia } from '@shopify/react-native-skia';
 import { getColorChannels } from '../../libs/effects/colorScale';
 import { STILL_FRAMES } from '../../libs/effects/frames';
 import { getShaderSource } from '../../libs/effects/shaders';
-
-/** In pixels. Bounds the time to render a thumbnail; a larger view scales it up. */
-const MAX_THUMBNAIL_SIZE = 640;
-const THUMBNAIL_QUALITY = 95;
+import { renderDataUri } from '../panel/dataUri';
 
 const runtimeEffects = {};
-let thumbnailSurface = null;
 
 /** Returns the compiled shader of `effect`. */
 export function getRuntimeEffect(effect) {
@@ -31,17 +26,7 @@ export function drawEffectFrame(canvas, { effect, color, frame, width, height })
 
 /** Returns the still frame of a preset as a data URI, for a view of `size` in points. */
 export function renderThumbnail({ effect, color }, size) {
-  const scale = Math.min(PixelRatio.get(), MAX_THUMBNAIL_SIZE / Math.max(size.width, size.height));
-  const [width, height] = [size.width, size.height].map((length) =>
-    Math.max(1, Math.round(length * scale))
+  return renderDataUri(size, (canvas, pixelSize) =>
+    drawEffectFrame(canvas, { effect, color, frame: STILL_FRAMES[effect], ...pixelSize })
   );
-
-  thumbnailSurface ??= Skia.Surface.MakeOffscreen(MAX_THUMBNAIL_SIZE, MAX_THUMBNAIL_SIZE);
-  const frame = STILL_FRAMES[effect];
-  drawEffectFrame(thumbnailSurface.getCanvas(), { effect, color, frame, width, height });
-  thumbnailSurface.flush();
-  const image = thumbnailSurface.makeImageSnapshot({ x: 0, y: 0, width, height });
-  const base64 = image.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_QUALITY);
-  image.dispose();
-  return `data:image/jpeg;base64,${base64}`;
 }

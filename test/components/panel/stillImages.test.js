@@ -4,7 +4,7 @@ import { Image } from 'react-native';
 import DotStyleImage from '../../../components/panel/DotStyleImage';
 import SignImage from '../../../components/panel/SignImage';
 
-jest.unmock('../../../hooks/panel/stillImage');
+jest.unmock('../../../hooks/panel/dataUri');
 
 function getImageUri() {
   return screen.UNSAFE_queryByType(Image)?.props.source.uri;
