@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import BackgroundTasks from '../components/app/BackgroundTasks';
 import { ROUTES } from '../constants/routes';
 import { COLORS } from '../constants/theme';
-import { FEATURES } from '../wiring';
 import { DEFAULT_SCREEN_OPTIONS } from './screenOptions';
+import { STACK_SCREENS } from './stackScreens';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +26,7 @@ export default function RootNavigator() {
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
-        {FEATURES.flatMap((feature) => feature.screens).map((screen) => (
+        {STACK_SCREENS.map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>

@@ -5,11 +5,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import Icon from '../components/common/Icon';
 import { COLORS, FONTS } from '../constants/theme';
 import useWindowLayout from '../hooks/useWindowLayout';
-import { FEATURES } from '../wiring';
+import { TAB_SCREENS } from './tabScreens';
 
 const Tab = createBottomTabNavigator();
 
-const TABS = FEATURES.map((feature) => feature.tab).filter(Boolean);
 const TAB_BAR_HEIGHT = 56;
 
 export default function TabNavigator() {
@@ -38,7 +37,7 @@ export default function TabNavigator() {
         ...placementOptions
       }}
     >
-      {TABS.map(({ name, component, labelKey, icon }) => (
+      {TAB_SCREENS.map(({ name, component, labelKey, icon }) => (
         <Tab.Screen
           key={name}
           name={name}

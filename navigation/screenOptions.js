@@ -11,6 +11,9 @@ export const DEFAULT_SCREEN_OPTIONS = {
 // A pushed card, not a native modal: on iOS a native modal would cover the flash messages.
 export const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' };
 
+// On iOS a stroke to the right would otherwise begin the back swipe.
+export const DRAWING_OPTIONS = { gestureEnabled: false };
+
 export const FULL_SCREEN_OPTIONS = {
   animation: 'fade',
   autoHideHomeIndicator: true,

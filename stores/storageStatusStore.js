@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { createStoreHook } from './storeContext';
 
-/** Create this store last: it reports the unreadable records that the other stores found. */
 export function createStorageStatusStore({ repository }) {
   const record = repository.openRecord('acknowledgedKeys', v.array(v.string()));
   const acknowledgedKeys = new Set(record.storedValue);

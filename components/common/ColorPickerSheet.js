@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ColorPicker, { BrightnessSlider, Panel3 } from 'reanimated-color-picker';
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
-import { parseColor } from '../../libs/color/colors';
 import Button from './Button';
 import ColorCodeField from './ColorCodeField';
+import ColorWheel from './ColorWheel';
 import PaletteSwatches from './PaletteSwatches';
 import Sheet from './Sheet';
-
-const WHEEL_SIZE = 168;
 
 /** Swatches, a wheel and a code field. `onChange` receives each choice as upper-case #RRGGBB. */
 export default function ColorPickerSheet({ isVisible, title, color, onChange, onClose }) {
@@ -23,21 +20,7 @@ export default function ColorPickerSheet({ isVisible, title, color, onChange, on
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <View style={[styles.groups, isWide && styles.wideGroups]}>
-        <ColorPicker
-          value={color}
-          boundedThumb
-          sliderThickness={32}
-          thumbSize={32}
-          thumbShape="circle"
-          onCompleteJS={({ hex }) => onChange(parseColor(hex))}
-          style={styles.group}
-        >
-          <Panel3 accessibilityLabel={t('common.colorPicker.wheel')} style={styles.wheel} />
-          <BrightnessSlider
-            accessibilityLabel={t('common.colorPicker.brightness')}
-            style={styles.brightness}
-          />
-        </ColorPicker>
+        <ColorWheel color={color} onChange={onChange} />
         <View style={[styles.group, isWide && styles.fill]}>
           <PaletteSwatches label={title} color={color} onChange={onChange} />
           <View style={styles.codeRow}>
@@ -54,8 +37,6 @@ const styles = StyleSheet.create({
   groups: { gap: SPACING.lg },
   wideGroups: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
   group: { gap: SPACING.lg },
-  wheel: { alignSelf: 'center', width: WHEEL_SIZE, height: WHEEL_SIZE },
-  brightness: { borderRadius: RADII.card },
   codeRow: { flexDirection: 'row', gap: SPACING.sm },
   sample: {
     width: SIZES.rowHeight,

@@ -12,6 +12,7 @@ import useSignCreation from '../marquee/useSignCreation';
 import useSignPlayback from '../marquee/useSignPlayback';
 import useMatchLauncher from '../scoreboard/useMatchLauncher';
 import useConfirmation from '../useConfirmation';
+import useTabNavigation from '../useTabNavigation';
 
 /**
  * Returns a handler for each type of command that parseLink returns. They use the same hooks as the
@@ -20,16 +21,13 @@ import useConfirmation from '../useConfirmation';
 export default function useLinkHandlers() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useTabNavigation();
   const stores = useStores();
   const requestConfirmation = useConfirmation();
   const { startNewSign } = useSignCreation();
   const playSign = useSignPlayback();
   const { resumeOrStartSport } = useMatchLauncher();
   const { startEffect } = useEffectLauncher();
-
-  function openTab(screen) {
-    navigation.navigate(ROUTES.tabs, { screen }, { pop: true });
-  }
 
   function openClockSegment(segment) {
     stores.timer.getState().selectSegment(segment);

@@ -8,21 +8,19 @@ import { describeResult } from '../../libs/scoring/text/resultText';
 import { useStores } from '../../stores/storeContext';
 import useAnalytics from '../useAnalytics';
 import useConfirmation from '../useConfirmation';
+import useTabNavigation from '../useTabNavigation';
 
 /** Returns the functions that open the live screen. They ask before replacing a match in progress. */
 export default function useMatchLauncher() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useTabNavigation();
   const stores = useStores();
   const requestConfirmation = useConfirmation();
   const trackEvent = useAnalytics();
 
-  function openSetup() {
-    navigation.navigate(ROUTES.tabs, { screen: ROUTES.scoreboard }, { pop: true });
-  }
-
   function resumeMatch() {
-    openSetup();
+    openTab(ROUTES.scoreboard);
     navigation.navigate(ROUTES.liveMatch);
   }
 
@@ -56,7 +54,7 @@ export default function useMatchLauncher() {
     if (isSetupValid(t, setup)) {
       await startMatch(getMatchOptions(t, setup));
     } else {
-      openSetup();
+      openTab(ROUTES.scoreboard);
       showMessage({ type: 'warning', message: t('scoreboard.setup.invalid') });
     }
   }
