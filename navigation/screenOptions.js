@@ -2,6 +2,8 @@ import { COLORS } from '../constants/theme';
 
 export const DEFAULT_SCREEN_OPTIONS = {
   headerShown: false,
+  // From iOS 26 the back swipe can begin anywhere by default, including on a slider.
+  fullScreenGestureEnabled: false,
   orientation: 'default',
   statusBarStyle: 'light',
   statusBarHidden: false,
