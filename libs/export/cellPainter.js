@@ -30,9 +30,11 @@ export function createCellPainter(geometry, shadeCell, columnPalettes) {
     const pixelCount = tones.length;
     const tile = new PixelArray(pixelCount);
     for (let index = 0; index < pixelCount; index++) tile[index] = palette[tones[index]];
-    return Array.from({ length: cellSize }, (_, y) =>
-      tile.subarray(y * cellSize, (y + 1) * cellSize)
-    );
+    const rows = [];
+    for (let start = 0; start < pixelCount; start += cellSize) {
+      rows.push(tile.subarray(start, start + cellSize));
+    }
+    return rows;
   }
 
   return function paintCells({ pixels, left, top, width }, cells, firstRow) {

@@ -19,6 +19,7 @@ function captureBytes(write) {
   return encoder.bytes();
 }
 
+/** Returns the contents of length-prefixed `blocks` as 16-bit words. */
 function joinBlocks(blocks) {
   const data = new Uint8Array(blocks.length);
   let length = 0;
@@ -26,7 +27,7 @@ function joinBlocks(blocks) {
     data.set(blocks.subarray(offset + 1, offset + 1 + blocks[offset]), length);
     length += blocks[offset];
   }
-  return data.subarray(0, length);
+  return new Uint16Array(data.buffer, 0, Math.ceil(length / 2));
 }
 
 function splitIntoBlocks(data, isTerminated) {

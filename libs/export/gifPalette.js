@@ -1,17 +1,23 @@
 import { computeToneColor } from './tones';
 
-export const TRANSPARENT_INDEX = 0;
-export const WATERMARK_PLATE_INDEX = 1;
-export const WATERMARK_TEXT_INDEX = 2;
-/** The first tone, which follows the reserved colours. */
-export const BACKGROUND_INDEX = 3;
+const COLOR_COUNT = 256;
+/** Any odd stride visits every index. Consecutive indices collide in the LZW encoder's hash table. */
+const INDEX_STRIDE = 37;
 
-const MAX_COLOR_COUNT = 256;
-const RESERVED_COLORS = [
-  [0, 0, 0],
-  [38, 41, 50],
-  [244, 245, 247]
-];
+function getPaletteIndex(colorNumber) {
+  return (colorNumber * INDEX_STRIDE) % COLOR_COUNT;
+}
+
+export const TRANSPARENT_INDEX = getPaletteIndex(0);
+export const WATERMARK_PLATE_INDEX = getPaletteIndex(1);
+export const WATERMARK_TEXT_INDEX = getPaletteIndex(2);
+const RESERVED_COLOR_COUNT = 3;
+/** The first tone. */
+export const BACKGROUND_INDEX = getPaletteIndex(RESERVED_COLOR_COUNT);
+
+const UNUSED_COLOR = [0, 0, 0];
+const WATERMARK_PLATE_COLOR = [38, 41, 50];
+const WATERMARK_TEXT_COLOR = [244, 245, 247];
 
 /** A tone's claim on the palette: the hue of a faint glow is harder to see than that of a dot. */
 function getHueWeight({ intensity }) {
@@ -31,21 +37,27 @@ function getBandColumn(column, columnCount, bandCount) {
  */
 export function createGifPalette(scene, tones) {
   const { columns } = scene.colors;
-  const palette = [...RESERVED_COLORS];
+  const palette = new Array(COLOR_COUNT).fill(UNUSED_COLOR);
+  palette[WATERMARK_PLATE_INDEX] = WATERMARK_PLATE_COLOR;
+  palette[WATERMARK_TEXT_INDEX] = WATERMARK_TEXT_COLOR;
   const columnPalettes = columns.map(() =>
     new Uint8Array(tones.length + 1).fill(TRANSPARENT_INDEX)
   );
-  const spareColorCount = MAX_COLOR_COUNT - palette.length - tones.length;
+  const spareColorCount = COLOR_COUNT - RESERVED_COLOR_COUNT - tones.length;
   const totalWeight = tones.reduce((sum, tone) => sum + getHueWeight(tone), 0);
 
+  let usedColorCount = RESERVED_COLOR_COUNT;
   tones.forEach((tone, toneIndex) => {
     const bandCount = 1 + Math.floor((spareColorCount * getHueWeight(tone)) / totalWeight);
-    let previousLitColor = null;
+    const indicesByLitColor = new Map();
     columnPalettes.forEach((columnPalette, column) => {
       const litColor = columns[getBandColumn(column, columns.length, bandCount)];
-      if (litColor !== previousLitColor) palette.push(computeToneColor(scene, tone, litColor));
-      columnPalette[toneIndex] = palette.length - 1;
-      previousLitColor = litColor;
+      if (!indicesByLitColor.has(litColor)) {
+        const index = getPaletteIndex(usedColorCount++);
+        palette[index] = computeToneColor(scene, tone, litColor);
+        indicesByLitColor.set(litColor, index);
+      }
+      columnPalette[toneIndex] = indicesByLitColor.get(litColor);
     });
   });
   return { palette, columnPalettes };

@@ -27,7 +27,7 @@ async function writeFile(fileUri, options, { services, signal, onProgress }) {
   const writer = await openWriter(services, fileUri, options);
   try {
     for (const { bytes, progress } of createChunks(options)) {
-      await writer.append(bytes);
+      if (bytes !== null) await writer.append(bytes);
       await onProgress(progress);
       if (signal.aborted) return;
     }

@@ -2,6 +2,8 @@
 // allows a clear code anywhere in an image's data, so the image's strips are compressed one by one
 // and joined with clear codes. A segment is one strip's codes, between its clear and its end code.
 
+/** Streams are read and written as little-endian words, like every phone's typed arrays. */
+const WORD_BITS = 16;
 const CLEAR_CODE = 256;
 const END_CODE = 257;
 const INITIAL_CODE_SIZE = 9;
@@ -19,13 +21,13 @@ function findCodeSize(bitCount) {
   return INITIAL_CODE_SIZE + index;
 }
 
-/** Returns the segment in `data`, the complete LZW stream of an image with a colour depth of 8. */
-export function readSegment(data) {
+/** Returns the segment in `words`, the whole LZW stream of an image with a colour depth of 8. */
+export function readSegment(words) {
   // Only zeros follow the ninth bit of the end code, which is therefore the last bit that is set.
-  const lastIndex = data[data.length - 1] === 0 ? data.length - 2 : data.length - 1;
-  const usedBitCount = 8 * lastIndex + 32 - Math.clz32(data[lastIndex]);
+  const lastIndex = words[words.length - 1] === 0 ? words.length - 2 : words.length - 1;
+  const usedBitCount = WORD_BITS * lastIndex + 32 - Math.clz32(words[lastIndex]);
   const endBit = usedBitCount - INITIAL_CODE_SIZE;
-  return { data, endBit, nextCodeSize: findCodeSize(endBit - INITIAL_CODE_SIZE) };
+  return { words, endBit, nextCodeSize: findCodeSize(endBit - INITIAL_CODE_SIZE) };
 }
 
 /** Returns `appendSegment(segment, isLast)`, which gives the next bytes of one LZW stream. */
@@ -34,32 +36,35 @@ export function createSegmentJoiner() {
   let pendingBits = 0;
   let pendingBitCount = 0;
 
-  return function appendSegment({ data, endBit, nextCodeSize }, isLast) {
-    // The pending bits and a wider clear code add up to two bytes.
-    const output = new Uint8Array(data.length + 2);
-    let length = 0;
+  return function appendSegment({ words, endBit, nextCodeSize }, isLast) {
+    // The pending bits and a wider clear code take up to two more words.
+    const output = new Uint16Array(words.length + 2);
+    let wordCount = 0;
 
     function writeBits(value, bitCount) {
       pendingBits |= (value & ((1 << bitCount) - 1)) << pendingBitCount;
-      for (pendingBitCount += bitCount; pendingBitCount >= 8; pendingBitCount -= 8) {
-        output[length++] = pendingBits;
-        pendingBits >>= 8;
-      }
+      pendingBitCount += bitCount;
+      if (pendingBitCount < WORD_BITS) return;
+      output[wordCount++] = pendingBits;
+      pendingBits >>= WORD_BITS;
+      pendingBitCount -= WORD_BITS;
     }
 
+    // The segment's own clear code is replaced by one of the size that the decoder expects.
     writeBits(CLEAR_CODE, codeSize);
-    // The segment starts at bit 1 of byte 1, after its own 9-bit clear code.
-    writeBits(data[1] >> 1, 7);
-    const endIndex = endBit >> 3;
-    for (let index = 2; index < endIndex; index++) {
-      const bits = pendingBits | (data[index] << pendingBitCount);
-      output[length++] = bits;
-      pendingBits = bits >> 8;
+    writeBits(words[0] >> INITIAL_CODE_SIZE, WORD_BITS - INITIAL_CODE_SIZE);
+    const endIndex = Math.floor(endBit / WORD_BITS);
+    for (let index = 1; index < endIndex; index++) {
+      const bits = pendingBits | (words[index] << pendingBitCount);
+      output[wordCount++] = bits;
+      pendingBits = bits >> WORD_BITS;
     }
-    writeBits(data[endIndex], endBit % 8);
+    writeBits(words[endIndex], endBit % WORD_BITS);
     codeSize = nextCodeSize;
-    // Seven more zero bits flush the last byte.
-    if (isLast) writeBits(END_CODE, codeSize + 7);
-    return output.subarray(0, length);
+    if (!isLast) return new Uint8Array(output.buffer, 0, 2 * wordCount);
+
+    writeBits(END_CODE, codeSize);
+    output[wordCount] = pendingBits;
+    return new Uint8Array(output.buffer, 0, 2 * wordCount + Math.ceil(pendingBitCount / 8));
   };
 }

@@ -30,11 +30,12 @@ function createRgbaPalettes(scene, tones) {
 /**
  * Renders `{ sign, patterns, durationS, fps, width, aspect }` for a video encoder. Yields `{ bytes,
  * progress }` for every frame. `bytes` is always the same RGBA buffer, in which only the cells that
- * changed are redrawn.
+ * changed are redrawn. It is null after each row of an unfinished frame, so the caller can pause.
  */
 export function* renderVideoFrames(options) {
   const scene = createScene(options);
   const { geometry } = scene;
+  const { columnCount, rowCount } = geometry;
   const toneScale = createToneScale(scene, STEP_COUNTS);
   const columnPalettes = createRgbaPalettes(scene, toneScale.tones);
   const shadeCell = createPanelShader(scene, toneScale, false);
@@ -48,7 +49,11 @@ export function* renderVideoFrames(options) {
   const frameCount = options.durationS * options.fps;
 
   for (const { frame, startIndex, endIndex } of iterateFrameRuns(options, geometry)) {
-    paintCells(image, findChangedCells(frame), 0);
+    const cells = findChangedCells(frame);
+    for (let row = 0; row < rowCount; row++) {
+      paintCells(image, cells.subarray(row * columnCount, (row + 1) * columnCount), row);
+      yield { bytes: null, progress: startIndex / frameCount };
+    }
     for (let index = startIndex; index < endIndex; index++) {
       yield { bytes, progress: (index + 1) / frameCount };
     }

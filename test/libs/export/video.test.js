@@ -2,7 +2,11 @@ import { computeVideoSettings, renderVideoFrames } from '../../../libs/export/vi
 import { createOptions, readCellCenters, readText } from './exportBuilders';
 
 function mapFrames(options, readFrame) {
-  return Array.from(renderVideoFrames(options), ({ bytes }) => readFrame(bytes));
+  const results = [];
+  for (const { bytes } of renderVideoFrames(options)) {
+    if (bytes !== null) results.push(readFrame(bytes));
+  }
+  return results;
 }
 
 test('yields every frame, also those in which nothing moved', () => {
