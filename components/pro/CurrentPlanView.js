@@ -4,8 +4,8 @@ import useServices from '../../hooks/useServices';
 import { isSubscription } from '../../libs/entitlement/entitlement';
 import { useEntitlementStore } from '../../stores/entitlementStore';
 import Button from '../common/Button';
-import CurrentPlanCard from './CurrentPlanCard';
 import ProLayout from './ProLayout';
+import StatusCard from './StatusCard';
 
 /** Replaces the offers for a Pro user, who must not be able to buy a second plan. */
 export default function CurrentPlanView({ onDone }) {
@@ -25,7 +25,11 @@ export default function CurrentPlanView({ onDone }) {
 
   return (
     <ProLayout button={<Button {...buttonProps} />}>
-      <CurrentPlanCard productType={entitlement.productType} />
+      <StatusCard
+        icon="check-decagram"
+        title={t('pro.currentPlan', { name: t(`pro.products.${entitlement.productType}.name`) })}
+        message={t(`pro.products.${entitlement.productType}.terms`)}
+      />
     </ProLayout>
   );
 }

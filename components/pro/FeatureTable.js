@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { EXPORT_WIDTHS, FREE_EXPORT_OPTIONS } from '../../constants/export';
 import { FREE_SIGN_LIMIT, PRO_FEATURES } from '../../constants/pro';
 import { COLORS } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
@@ -12,7 +13,9 @@ function getTierValues(feature, t) {
   if (feature === PRO_FEATURES.unlimitedSigns) {
     return { free: String(FREE_SIGN_LIMIT), pro: t('pro.table.unlimited') };
   }
-  if (feature === PRO_FEATURES.highResolution) return { free: '480', pro: '1080' };
+  if (feature === PRO_FEATURES.highResolution) {
+    return { free: String(FREE_EXPORT_OPTIONS.width), pro: String(Math.max(...EXPORT_WIDTHS)) };
+  }
   return { free: false, pro: true };
 }
 

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
-import useWindowLayout from '../../hooks/useWindowLayout';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Icon from '../common/Icon';
+import StatusCard from './StatusCard';
 
 // The height of OfferPicker on a phone, so that the layout does not shift when the offers arrive.
 const MIN_HEIGHT = 150;
 
 export default function OffersPlaceholder({ hasFailed }) {
   const { t } = useTranslation();
-  const { isTablet } = useWindowLayout();
 
   if (!hasFailed) {
     return (
@@ -22,13 +20,14 @@ export default function OffersPlaceholder({ hasFailed }) {
     );
   }
   return (
-    <Card accessible role="alert" style={styles.card}>
-      <Icon name="cloud-off-outline" size={isTablet ? 56 : 28} color={COLORS.warning} />
-      <AppText variant={isTablet ? 'heading' : 'bodyStrong'}>{t('pro.offersFailedTitle')}</AppText>
-      <AppText variant="caption" color={COLORS.secondaryText} style={styles.message}>
-        {t('pro.offersFailedMessage')}
-      </AppText>
-    </Card>
+    <StatusCard
+      accessible
+      role="alert"
+      icon="cloud-off-outline"
+      title={t('pro.offersFailedTitle')}
+      message={t('pro.offersFailedMessage')}
+      style={styles.card}
+    />
   );
 }
 

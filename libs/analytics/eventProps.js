@@ -1,17 +1,13 @@
 /** The props whose values are constants in the source. No other prop may carry a string. */
 const ENUM_PROP_NAMES = new Set([
-  'aspect',
-  'category',
   'dotStyle',
   'effect',
   'feature',
   'format',
-  'mode',
   'productType',
-  'reason',
   'source',
   'sport',
-  'templateId'
+  'status'
 ]);
 
 function isAllowedProp([name, value]) {

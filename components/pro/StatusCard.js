@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
@@ -6,17 +5,21 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 
-export default function CurrentPlanCard({ productType }) {
-  const { t } = useTranslation();
+/** A message that replaces the offers. */
+export default function StatusCard({ icon, title, message, style, ...viewProps }) {
   const { isTablet } = useWindowLayout();
   return (
-    <Card style={styles.card}>
-      <Icon name="check-decagram" size={isTablet ? 72 : 32} color={COLORS.pro} />
+    <Card style={[styles.card, style]} {...viewProps}>
+      <Icon name={icon} size={isTablet ? 64 : 32} color={COLORS.pro} />
       <AppText role="heading" variant={isTablet ? 'heading' : 'header'} style={styles.centered}>
-        {t('pro.currentPlan', { name: t(`pro.products.${productType}.name`) })}
+        {title}
       </AppText>
-      <AppText variant="caption" color={COLORS.secondaryText} style={styles.centered}>
-        {t(`pro.products.${productType}.terms`)}
+      <AppText
+        variant={isTablet ? 'body' : 'caption'}
+        color={COLORS.secondaryText}
+        style={styles.centered}
+      >
+        {message}
       </AppText>
     </Card>
   );
