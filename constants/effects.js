@@ -17,7 +17,7 @@ export const EFFECTS = {
   candle: { settings: ['color'], defaults: { color: LED_COLORS.orange } },
   beatFlash: {
     settings: ['color', 'frequencyHz', 'sensitivity'],
-    defaults: { color: LED_COLORS.cyan, frequencyHz: 3 },
+    defaults: { color: LED_COLORS.cyan, frequencyHz: 3, sensitivity: 80 },
     isFlashing: true,
     needsMicrophone: true
   },

@@ -9,6 +9,7 @@ import {
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { METERING_INTERVAL_MS, SILENCE_DB } from '../constants/effects';
+import { createPeakSmoother } from '../libs/effects/peakSmoother';
 import { createSerialQueue } from '../libs/serialQueue';
 
 // The native constructor takes the platform's options at the top level.
@@ -24,8 +25,8 @@ const RECORDER_OPTIONS = {
   })
 };
 
-/** Keeps music from other apps playing. */
-const MIXING_AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' };
+/** Entering the background also pauses the recorder, just before its subscriber unsubscribes. */
+const INTERRUPTION_TIMEOUT_MS = 1000;
 
 /** A recorder cannot meter without writing a file to this cache directory. */
 const RECORDING_DIRECTORY_NAME = Platform.select({ ios: 'ExpoAudio', android: 'Audio' });
@@ -38,23 +39,47 @@ function deleteRecordings() {
   if (directory.exists) directory.delete();
 }
 
-/** Calls `onLevel` with each level in dBFS until the returned function is called. */
+/** Keeps music from other apps playing. On Android the call would switch on the speakerphone. */
+async function setIosAudioMode({ allowsRecording }) {
+  if (Platform.OS !== 'ios') return;
+  await setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers'
+  });
+}
+
+/** Returns the ID of the interval. */
+function startPolling(recorder, { onLevel, onError }) {
+  const smoothPeak = createPeakSmoother();
+  let interruptedMs = 0;
+
+  return setInterval(() => {
+    // On iOS a call refuses or pauses the recording, with neither an exception nor an event.
+    interruptedMs = recorder.isRecording ? 0 : interruptedMs + METERING_INTERVAL_MS;
+    if (interruptedMs > INTERRUPTION_TIMEOUT_MS) {
+      onError(new Error(`recorder.isRecording has been false for ${interruptedMs} ms`));
+      return;
+    }
+    // Android reports the peak since the previous getStatus() call, so this must be its only caller.
+    const levelDb = recorder.getStatus().metering ?? SILENCE_DB;
+    onLevel(Platform.OS === 'android' ? smoothPeak(levelDb) : levelDb);
+  }, METERING_INTERVAL_MS);
+}
+
+/** Calls `onLevel` with each average level in dBFS until the returned function is called. */
 function subscribe({ onLevel, onError }) {
   let isSubscribed = true;
   let recorder = null;
   let pollTimer;
 
   function reportError(error) {
+    clearInterval(pollTimer);
     if (isSubscribed) onError(error);
   }
 
-  // On Android each getStatus() call resets the peak, so this must be its only caller.
-  function pollLevel() {
-    onLevel(recorder.getStatus().metering ?? SILENCE_DB);
-  }
-
   async function startRecorder() {
-    await setAudioModeAsync({ ...MIXING_AUDIO_MODE, allowsRecording: true });
+    await setIosAudioMode({ allowsRecording: true });
     recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS);
     recorder.addListener('recordingStatusUpdate', (status) => {
       if (status.hasError) reportError(new Error(status.error));
@@ -62,9 +87,7 @@ function subscribe({ onLevel, onError }) {
     await recorder.prepareToRecordAsync();
     if (!isSubscribed) return;
     recorder.record();
-    // On iOS record() does not throw when the system refuses, as it does during a call.
-    if (!recorder.isRecording) throw new Error('isRecording is false after record()');
-    pollTimer = setInterval(pollLevel, METERING_INTERVAL_MS);
+    pollTimer = startPolling(recorder, { onLevel, onError: reportError });
   }
 
   async function stopRecorder() {
@@ -73,7 +96,7 @@ function subscribe({ onLevel, onError }) {
     } finally {
       recorder?.release();
       deleteRecordings();
-      await setAudioModeAsync({ ...MIXING_AUDIO_MODE, allowsRecording: false });
+      await setIosAudioMode({ allowsRecording: false });
     }
   }
 

@@ -1,10 +1,12 @@
-import { MAX_SENSITIVITY, SILENCE_DB } from '../../constants/effects';
+import { MAX_SENSITIVITY } from '../../constants/effects';
+import { convertDbToEnergy } from './decibels';
 
 const MIN_BEAT_GAP_MS = 150;
-const AVERAGE_TIME_CONSTANT_MS = 1000;
+/** Short enough for the average to follow a swelling crowd and to fall between two beats. */
+const AVERAGE_TIME_CONSTANT_MS = 250;
 const NOISE_FLOOR_DB = -55;
 /** At sensitivity 100 the threshold is the average itself, which a steady tone's ripple crosses. */
-const MIN_RISE_DB = 2.5;
+const MIN_RISE_DB = 2;
 /** An attack can straddle a poll, so the rise is measured over this many earlier samples. */
 const RISE_SAMPLE_COUNT = 2;
 /** The level climbs from silence while the recorder starts, which is not a beat. */
@@ -13,21 +15,14 @@ const WARM_UP_MS = 300;
 /** Returns `detectBeat({ levelDb, timeMs }, sensitivity)`, to be called with each level sample. */
 export function createBeatDetector() {
   let startTimeMs = null;
-  let previousSample = null;
+  let previousTimeMs = null;
   let recentLevelsDb = [];
   let averageEnergy = 0;
   let lastBeatTimeMs = -Infinity;
 
-  return function detectBeat(sample, sensitivity) {
-    const { levelDb, timeMs } = sample;
-    const { levelDb: previousLevelDb, timeMs: previousTimeMs } = previousSample ?? sample;
-    previousSample = sample;
+  return function detectBeat({ levelDb, timeMs }, sensitivity) {
     startTimeMs ??= timeMs;
-
-    const isMissingSample = levelDb <= SILENCE_DB && previousLevelDb > SILENCE_DB;
-    if (isMissingSample) return false;
-
-    const energy = 10 ** (levelDb / 10);
+    const energy = convertDbToEnergy(levelDb);
     const isWarmingUp = timeMs - startTimeMs < WARM_UP_MS;
     const isBeat =
       !isWarmingUp &&
@@ -39,6 +34,7 @@ export function createBeatDetector() {
     const decay = isWarmingUp ? 0 : Math.exp((previousTimeMs - timeMs) / AVERAGE_TIME_CONSTANT_MS);
     averageEnergy = decay * averageEnergy + (1 - decay) * energy;
     recentLevelsDb = [...recentLevelsDb, levelDb].slice(-RISE_SAMPLE_COUNT);
+    previousTimeMs = timeMs;
     if (isBeat) lastBeatTimeMs = timeMs;
     return isBeat;
   };

@@ -1,5 +1,7 @@
-import { METERING_INTERVAL_MS, SILENCE_DB } from '../../../constants/effects';
+import { METERING_INTERVAL_MS } from '../../../constants/effects';
 import { createBeatDetector } from '../../../libs/effects/beatDetector';
+import { convertEnergyToDb } from '../../../libs/effects/decibels';
+import { createPeakSmoother } from '../../../libs/effects/peakSmoother';
 
 const SAMPLES_PER_MS = 4;
 const DURATION_MS = 20000;
@@ -11,7 +13,7 @@ const ANDROID_FAILED_READ_PROBABILITY = 0.01;
 const IOS_SMOOTHING = 0.5;
 const KICK_AMPLITUDE = 0.4;
 
-const { abs, exp, floor, log10, max, sin, sqrt, PI } = Math;
+const { abs, exp, floor, max, sin, sqrt, PI } = Math;
 
 /** A seeded Lehmer generator of numbers from 0 to 1. */
 function createRandom(seed) {
@@ -23,9 +25,10 @@ function sampleSine(frequencyHz, timeMs) {
   return sin((2 * PI * frequencyHz * timeMs) / 1000);
 }
 
-/** Polls the waveform `getSample(timeMs)` as `platform` does: iOS's average or Android's peak. */
+/** Polls the waveform `getSample(timeMs)` as on `platform`: an average, or a smoothed peak. */
 function meterWaveform(getSample, { platform, seed }) {
   const getRandom = createRandom(seed);
+  const smoothPeak = createPeakSmoother();
   const trace = [];
   let averagePower = 0;
   for (let timeMs = 0; timeMs < DURATION_MS;) {
@@ -37,8 +40,11 @@ function meterWaveform(getSample, { platform, seed }) {
     const power = samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length;
     averagePower = IOS_SMOOTHING * averagePower + (1 - IOS_SMOOTHING) * power;
     const peakPower = getRandom() < ANDROID_FAILED_READ_PROBABILITY ? 0 : max(...samples) ** 2;
-    const levelDb = 10 * log10(platform === 'ios' ? averagePower : peakPower);
-    trace.push({ timeMs, levelDb: max(SILENCE_DB, levelDb) });
+    const levelDb =
+      platform === 'ios'
+        ? convertEnergyToDb(averagePower)
+        : smoothPeak(convertEnergyToDb(peakPower));
+    trace.push({ timeMs, levelDb });
   }
   return trace;
 }
