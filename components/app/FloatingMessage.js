@@ -1,19 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import Notice from '../common/Notice';
 
 export default function FloatingMessage({ message: { message, type } }) {
-  const insets = useSafeAreaInsets();
-
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
-    <Pressable onPress={() => hideMessage()} style={[styles.container, { marginTop: insets.top }]}>
+    <Pressable onPress={() => hideMessage()} style={styles.container}>
       <Notice tone={type} message={message} style={styles.notice} />
     </Pressable>
   );
