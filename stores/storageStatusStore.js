@@ -2,21 +2,27 @@ import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { createStoreHook } from './storeContext';
 
+/** `unreadableCount` counts the unreadable records that the user has not acknowledged yet. */
 export function createStorageStatusStore({ repository }) {
   const record = repository.openRecord('acknowledgedKeys', v.array(v.string()));
-  const acknowledgedKeys = new Set(record.storedValue);
+  const { unreadableKeys, writeStatus, retryFailedWrites } = repository;
+
+  function deriveState(acknowledgedKeys) {
+    const unreadableCount = unreadableKeys.filter((key) => !acknowledgedKeys.includes(key)).length;
+    return { acknowledgedKeys, unreadableCount };
+  }
 
   const store = createStore((set) => ({
-    hasFailedWrite: false,
-    unreadableCount: repository.unreadableKeys.filter((key) => !acknowledgedKeys.has(key)).length,
-    retryFailedWrites: repository.retryFailedWrites,
+    ...deriveState(record.storedValue ?? []),
+    ...writeStatus.getState(),
+    retryFailedWrites,
 
     acknowledgeUnreadableRecords() {
-      set({ unreadableCount: 0 });
-      record.saveValue(repository.unreadableKeys);
+      set(deriveState(unreadableKeys));
+      record.saveValue(unreadableKeys);
     }
   }));
-  repository.writeStatus.subscribe((writeStatus) => store.setState(writeStatus));
+  writeStatus.subscribe((status) => store.setState(status));
   return store;
 }
 
