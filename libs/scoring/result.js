@@ -1,6 +1,6 @@
 import { formatPoints, listPeriods } from './scoreboard';
 import { isPlayedInSets } from './setRules';
-import { getOpponent, getPairValue, getTeam, sumPair } from './teams';
+import { getMatchScore, getOpponent, getPairValue, getTeam, sumPair } from './teams';
 import { getGamePoints } from './tennis/rules';
 
 export function formatPair(pair, firstTeam) {
@@ -26,7 +26,7 @@ function hasStarted({ number, score, tiebreakPoints }) {
  */
 export function formatResultScore(match) {
   const firstTeam = match.winner ?? 'A';
-  if (!isPlayedInSets(match)) return formatPair({ a: match.scoreA, b: match.scoreB }, firstTeam);
+  if (!isPlayedInSets(match)) return formatPair(getMatchScore(match), firstTeam);
   const isDuringGame = !match.tiebreak && sumPair(getGamePoints(match)) > 0;
   const sets = listPeriods(match)
     .filter((period) => isDuringGame || hasStarted(period))

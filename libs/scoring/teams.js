@@ -14,6 +14,11 @@ export function getDisplayOrder(match) {
   return match.sidesSwapped ? ['B', 'A'] : ['A', 'B'];
 }
 
+/** Returns the pair of sets won, or of points in a timed sport. */
+export function getMatchScore({ scoreA, scoreB }) {
+  return { a: scoreA, b: scoreB };
+}
+
 export function getPairValue(pair, team) {
   return team === 'A' ? pair.a : pair.b;
 }

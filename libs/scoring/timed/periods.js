@@ -1,5 +1,5 @@
 import { SPORTS } from '../../../constants/sports';
-import { getLeader } from '../teams';
+import { getLeader, getMatchScore } from '../teams';
 import { getInjuryMinute, getPeriodStartMs, stopClock } from './clock';
 import { captureClock } from './clockActions';
 
@@ -9,7 +9,7 @@ export function hasTimedPeriods(match) {
 }
 
 function getMatchLeader(match) {
-  return getLeader({ a: match.scoreA, b: match.scoreB });
+  return getLeader(getMatchScore(match));
 }
 
 function hasNextPeriod(match) {

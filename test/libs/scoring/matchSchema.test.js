@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import i18n from '../../../i18n';
 import { SPORT_IDS } from '../../../constants/sports';
 import { getLabels, getLastDecision, shouldChangeEnds } from '../../../libs/scoring/labels';
 import { canUndo, resetMatch, undoAction } from '../../../libs/scoring/match';
@@ -7,7 +8,7 @@ import { getResult } from '../../../libs/scoring/result';
 import { getServe, listPeriods } from '../../../libs/scoring/scoreboard';
 import { getStatisticRows } from '../../../libs/scoring/statisticRows';
 import { computeMomentum, listGames } from '../../../libs/scoring/statistics';
-import { getUmpireCall } from '../../../libs/scoring/tennis/umpireCall';
+import { describeCall } from '../../../libs/scoring/text/callText';
 import { getPeriodOptions } from '../../../libs/scoring/timed/periods';
 import { assertDuringPlay } from './matchArbitraries';
 import { applyAt, createTestMatch, HOME, playPoints } from './matchBuilders';
@@ -22,7 +23,7 @@ const ENGINE_FUNCTIONS = [
   getStatisticRows,
   computeMomentum,
   listGames,
-  getUmpireCall,
+  (match) => match.sport === 'tennis' && describeCall(i18n.t, match),
   getPeriodOptions,
   resetMatch
 ];
