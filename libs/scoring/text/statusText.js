@@ -34,29 +34,34 @@ function describeServer(t, match) {
   return t('scoreboard.serve.toServe', { name: player?.name || getTeam(match, team).name });
 }
 
-/** Returns the first label with a team, unless the other team has the same label. */
-function findNamedLabel(labels) {
+/** Returns the first label of each team, or none when both teams have the same label. */
+function listNamedLabels(labels) {
   const [first, second] = labels.filter(({ team }) => team);
-  return first?.type === second?.type ? undefined : first;
+  if (!first || first.type === second?.type) return [];
+  return second && second.team !== first.team ? [first, second] : [first];
+}
+
+function describeLabel(t, match, label, namedLabels) {
+  const text = t(`scoreboard.labels.${label.type}`, { count: label.count });
+  if (!namedLabels.includes(label)) return text;
+  // With two names, a separator before each would hide which label it belongs to.
+  const isInline = label.type === 'advantage' || namedLabels.length > 1;
+  const { name } = getTeam(match, label.team);
+  return t('scoreboard.labels.named', { text, name, context: isInline ? 'inline' : undefined });
 }
 
 /**
  * Returns `{ text, team, isChangeOfEnds }` for the next point of a sport played in sets. `team` is
- * the one that `text` names as being ahead, or null.
+ * the first one that `text` names with a label, or null.
  */
 export function describeNextPoint(t, match) {
   const labels = getLabels(match);
-  const namedLabel = findNamedLabel(labels);
-  const labelTexts = labels.map((label) => {
-    const text = t(`scoreboard.labels.${label.type}`, { count: label.count });
-    if (label !== namedLabel) return text;
-    const { name } = getTeam(match, label.team);
-    return t('scoreboard.labels.named', { text, name, context: label.type });
-  });
+  const namedLabels = listNamedLabels(labels);
+  const labelTexts = labels.map((label) => describeLabel(t, match, label, namedLabels));
   const isChangeOfEnds = shouldChangeEnds(match);
   const parts = [
     ...(isChangeOfEnds ? [t('scoreboard.labels.changeEnds')] : []),
     ...(labels.length > 0 ? new Set(labelTexts) : [describeServer(t, match)])
   ];
-  return { text: parts.join(SEPARATOR), team: namedLabel?.team ?? null, isChangeOfEnds };
+  return { text: parts.join(SEPARATOR), team: namedLabels[0]?.team ?? null, isChangeOfEnds };
 }

@@ -26,9 +26,11 @@ test.each([
   expect(describeNextPoint(t, playPoints(points)).text).toBe(expectedText);
 });
 
-test('names the team with the higher label on a deciding point', () => {
+test('names each team beside its own label on a deciding point', () => {
   const match = playPoints(`${expandGames('BAAAAA')}AAABBB`, createTennisMatch({ noAd: true }));
-  expect(describeNextPoint(t, match).text).toBe('Deciding point · Set point · Home · Break point');
+  expect(describeNextPoint(t, match).text).toBe(
+    'Deciding point · Set point Home · Break point Away'
+  );
 });
 
 test('names neither team when both have the same label', () => {
