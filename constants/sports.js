@@ -1,5 +1,5 @@
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
+
 export const TEAMS = ['A', 'B'];
 export const TEAM_NAME_MAX_LENGTH = 20;
 export const MAX_UNDO_COUNT = 50;

@@ -1,11 +1,10 @@
-import { MINUTE_MS, SPORTS, TEAMS } from '../../constants/sports';
+import { SPORTS, TEAMS } from '../../constants/sports';
 import { hasNextPoint } from './labels';
 import { getSetRules, isPlayedInSets } from './setRules';
 import { getLeader, getPairValue } from './teams';
 import { getServingPlayer } from './tennis/doubles';
 import { getGamePoints, isMatchTiebreak } from './tennis/rules';
 
-const MINUTES_PER_HOUR = 60;
 const MIN_DIGIT_COUNT = 2;
 
 /** Returns the large digits of `team`: '40' or 'Ad' in tennis, otherwise its points. */
@@ -53,15 +52,6 @@ export function getElapsedMs(match, nowMs) {
   if (!match.startedAt) return 0;
   const endMs = match.endedAt ? Date.parse(match.endedAt) : nowMs;
   return Math.max(0, endMs - Date.parse(match.startedAt));
-}
-
-/** Returns getElapsedMs as whole `{ hours, minutes }`. */
-export function getElapsedTime(match, nowMs) {
-  const minuteCount = Math.floor(getElapsedMs(match, nowMs) / MINUTE_MS);
-  return {
-    hours: Math.floor(minuteCount / MINUTES_PER_HOUR),
-    minutes: minuteCount % MINUTES_PER_HOUR
-  };
 }
 
 function findTiebreakPoints(match, setNumber) {

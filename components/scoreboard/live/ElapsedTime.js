@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { MINUTE_MS } from '../../../constants/sports';
 import { COLORS } from '../../../constants/theme';
 import useCurrentTime from '../../../hooks/useCurrentTime';
 import { isInProgress } from '../../../libs/scoring/match';
-import { getElapsedTime } from '../../../libs/scoring/scoreboard';
+import { getElapsedMs } from '../../../libs/scoring/scoreboard';
+import { MINUTE_MS, splitDuration } from '../../../libs/time/durations';
 import AppText from '../../common/AppText';
 
 /** Hours and minutes since the first action. A tick re-renders only this component. */
@@ -14,7 +14,7 @@ export default function ElapsedTime({ match }) {
     originMs: match.startedAt ? Date.parse(match.startedAt) : 0,
     isTicking: isInProgress(match)
   });
-  const { hours, minutes } = getElapsedTime(match, nowMs);
+  const { hours, minutes } = splitDuration(getElapsedMs(match, nowMs));
   return (
     <AppText color={COLORS.secondaryText}>
       {t('scoreboard.live.elapsed', { hours, minutes: String(minutes).padStart(2, '0') })}

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
+import { splitDuration } from '../../time/durations';
 import { getResult } from '../result';
-import { getElapsedTime } from '../scoreboard';
+import { getElapsedMs } from '../scoreboard';
 
 /** Returns the result as it is shared: 'Home def. Away 6-4 6-7(5) [10-8]'. */
 export function describeResult(t, match) {
@@ -15,7 +16,7 @@ export function describeOutcome(t, match) {
 }
 
 export function describeDuration(t, match) {
-  const { hours, minutes } = getElapsedTime(match, Date.parse(match.endedAt));
+  const { hours, minutes } = splitDuration(getElapsedMs(match, Date.parse(match.endedAt)));
   if (hours > 0) return t('scoreboard.duration.hours', { hours, minutes });
   return t(`scoreboard.duration.${minutes > 0 ? 'minutes' : 'underMinute'}`, { minutes });
 }

@@ -1,6 +1,7 @@
 // `clockMs` and `injuryMs` hold the reading at `clockStartedAt`, or the reading of a stopped
 // clock. The current reading is computed from them and `nowMs`, in milliseconds since the epoch.
-import { MINUTE_MS, SECOND_MS, SPORTS } from '../../../constants/sports';
+import { SPORTS } from '../../../constants/sports';
+import { MINUTE_MS, roundUpToSecond, SECOND_MS, splitDuration } from '../../time/durations';
 
 const MAX_INJURY_MS = 99 * MINUTE_MS - SECOND_MS;
 const MAX_STOPWATCH_MS = 1000 * MINUTE_MS - SECOND_MS;
@@ -69,17 +70,16 @@ export function getInjuryMinute(match, nowMs) {
   return clockMs < getInjuryStartMs(match) ? 0 : Math.floor(injuryMs / MINUTE_MS) + 1;
 }
 
-/** Formats `readingMs`, a whole number of seconds, as 'mm:ss'. */
+/** Returns 'mm:ss'. Unlike formatDuration it has no hours, so that full time reads '90:00'. */
 export function formatReading(readingMs) {
-  return [Math.floor(readingMs / MINUTE_MS), (readingMs % MINUTE_MS) / SECOND_MS]
+  return [Math.floor(readingMs / MINUTE_MS), splitDuration(readingMs).seconds]
     .map((value) => String(value).padStart(2, '0'))
     .join(':');
 }
 
 /** A countdown rounds up, so that it reads 00:00 only once it has run out. */
 export function roundReading(match, readingMs) {
-  const round = getClockType(match) === 'countdown' ? Math.ceil : Math.floor;
-  return round(readingMs / SECOND_MS) * SECOND_MS;
+  return getClockType(match) === 'countdown' ? roundUpToSecond(readingMs) : readingMs;
 }
 
 /** Returns the clock at `nowMs` as 'mm:ss', without injury time. */

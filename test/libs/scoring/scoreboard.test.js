@@ -1,4 +1,4 @@
-import { getElapsedMs, getElapsedTime, getSetTableRow } from '../../../libs/scoring/scoreboard';
+import { getElapsedMs, getSetTableRow } from '../../../libs/scoring/scoreboard';
 import {
   applyAt,
   createTennisMatch,
@@ -43,10 +43,7 @@ describe('elapsed time', () => {
   });
 
   test('runs from the first point', () => {
-    expect(getElapsedTime(playPoints('A'), getTimeMs(102 * 60 + 59))).toEqual({
-      hours: 1,
-      minutes: 42
-    });
+    expect(getElapsedMs(playPoints('A'), getTimeMs(75))).toBe(75_000);
   });
 
   test('stops at the end of the match', () => {
