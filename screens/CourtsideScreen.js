@@ -22,7 +22,7 @@ export default function CourtsideScreen() {
     <FullScreenShell style={safeAreaPadding}>
       <View style={styles.content}>
         {match.status === 'finished' ? (
-          <OutcomePanel match={match} scale={scale} style={styles.fill} bannerStyle={styles.fill} />
+          <OutcomePanel match={match} scale={scale} />
         ) : (
           <CourtsideBoard match={match} controls={controls} scale={scale} />
         )}
@@ -33,6 +33,5 @@ export default function CourtsideScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.sm, padding: SPACING.sm },
-  fill: { flex: 1 }
+  content: { flex: 1, gap: SPACING.sm, padding: SPACING.sm }
 });

@@ -13,7 +13,7 @@ import BoardText from './BoardText';
 
 const HEIGHT = 44;
 const ICON_SIZE = 22;
-const MAX_TEXT_SIZE = 18;
+const TEXT_SIZE = 18;
 
 function getColors(match, { team, isChangeOfEnds }) {
   if (isChangeOfEnds) return { color: COLORS.panel, backgroundColor: INDICATOR_COLOR };
@@ -31,7 +31,6 @@ export default function PointStatus({ match, scale }) {
 
   const status = describeNextPoint(t, match);
   const { color, backgroundColor } = getColors(match, status);
-  const textSize = fitTextSize(status.text.length, size?.width ?? Infinity, MAX_TEXT_SIZE * scale);
   return (
     <View onLayout={handleLayout} style={[styles.strip, { height, backgroundColor }]}>
       {status.isChangeOfEnds && (
@@ -39,7 +38,8 @@ export default function PointStatus({ match, scale }) {
       )}
       <BoardText
         aria-live="polite"
-        size={textSize}
+        size={TEXT_SIZE * scale}
+        maxSize={fitTextSize(status.text.length, size?.width ?? Infinity)}
         color={color}
         numberOfLines={2}
         style={styles.text}

@@ -1,31 +1,20 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import SegmentDigits from '../common/SegmentDigits';
 import BoardText from './BoardText';
 
-const SUPERSCRIPT_SIZE_RATIO = 0.55;
+const SUPERSCRIPT_SIZE_RATIO = 0.52;
 
-/** The cell of `team` in a `column` of layoutScoreTable, with digits `size` points high. */
-export default function ScoreTableCell({ column, team, teamColor, size }) {
-  const { value, superscript, isWon, isCurrent } = column[team];
-  const completedColor = isWon ? COLORS.text : COLORS.secondaryText;
-
+/** Digits `size` points high, followed by a `gap` that holds the `superscript`, if there is one. */
+function ScoreTableCell({ text, superscript, color, size, gap }) {
+  const superscriptSize = size * SUPERSCRIPT_SIZE_RATIO;
   return (
     <View aria-hidden style={styles.cell}>
-      <View style={[styles.value, { width: column.valueEm * size }]}>
-        <SegmentDigits
-          text={String(value)}
-          size={size}
-          color={isCurrent ? teamColor : completedColor}
-        />
-      </View>
-      <View style={{ width: column.gapEm * size }}>
+      <SegmentDigits text={text} size={size} color={color} />
+      <View style={{ width: gap }}>
         {superscript !== null && (
-          <BoardText
-            size={size * SUPERSCRIPT_SIZE_RATIO}
-            color={COLORS.secondaryText}
-            allowFontScaling={false}
-          >
+          <BoardText size={superscriptSize} maxSize={superscriptSize} color={COLORS.secondaryText}>
             {superscript}
           </BoardText>
         )}
@@ -34,7 +23,8 @@ export default function ScoreTableCell({ column, team, teamColor, size }) {
   );
 }
 
+export default memo(ScoreTableCell);
+
 const styles = StyleSheet.create({
-  cell: { flexDirection: 'row' },
-  value: { alignItems: 'flex-end' }
+  cell: { flexDirection: 'row' }
 });

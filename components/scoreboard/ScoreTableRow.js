@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { INDICATOR_COLOR, SPORTS } from '../../constants/sports';
-import { RADII, SPACING } from '../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { getServe } from '../../libs/scoring/scoreboard';
+import { NAME_SIZE } from '../../libs/scoring/scoreTable';
 import { getTeam } from '../../libs/scoring/teams';
 import Icon from '../common/Icon';
 import BoardText from './BoardText';
@@ -11,8 +12,15 @@ import ScoreTableCell from './ScoreTableCell';
 const ROW_HEIGHT = 40;
 const ICON_SIZE = 16;
 
-export default function ScoreTableRow({ match, team, columns, digitSize, nameSize, scale }) {
+function getCellColor({ isCurrent, isWon }, teamColor) {
+  if (isCurrent) return teamColor;
+  return isWon ? COLORS.text : COLORS.secondaryText;
+}
+
+/** The row of `team` in a `layout` of layoutScoreTable. */
+export default function ScoreTableRow({ match, team, layout, scale }) {
   const { t } = useTranslation();
+  const { columns, digitSize, maxNameSize } = layout;
   const { name, color } = getTeam(match, team);
   const scores = columns.map((column) => column[team].value).join(', ');
   const iconProps = { size: ICON_SIZE * scale, color: INDICATOR_COLOR };
@@ -26,7 +34,7 @@ export default function ScoreTableRow({ match, team, columns, digitSize, nameSiz
     >
       <View style={[styles.colorBar, { backgroundColor: color }]} />
       <View style={styles.name}>
-        <BoardText size={nameSize} numberOfLines={2}>
+        <BoardText size={NAME_SIZE * scale} maxSize={maxNameSize} numberOfLines={2}>
           {name}
         </BoardText>
         {getServe(match)?.team === team && (
@@ -37,10 +45,11 @@ export default function ScoreTableRow({ match, team, columns, digitSize, nameSiz
       {columns.map((column, index) => (
         <ScoreTableCell
           key={index}
-          column={column}
-          team={team}
-          teamColor={color}
+          text={String(column[team].value).padStart(column.digitCount)}
+          superscript={column[team].superscript}
+          color={getCellColor(column[team], color)}
           size={digitSize}
+          gap={column.gap}
         />
       ))}
     </View>
@@ -55,6 +64,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    marginRight: SPACING.xs
+    marginRight: SPACING.sm
   }
 });

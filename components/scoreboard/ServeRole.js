@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { INDICATOR_COLOR, SPORTS } from '../../constants/sports';
 import { COLORS, SPACING } from '../../constants/theme';
 import { describeServeRole } from '../../libs/scoring/text/statusText';
+import { fitTextSize } from '../../libs/scoring/text/textSize';
 import Icon from '../common/Icon';
 import BoardText from './BoardText';
 
@@ -11,9 +12,11 @@ const ICON_SIZE = 18;
 const TEXT_SIZE = 14;
 
 /** Whether `team` serves or receives the next point, with the server's court and partner. */
-export default function ServeRole({ match, team, scale }) {
+export default function ServeRole({ match, team, width, scale }) {
   const { t } = useTranslation();
   const isServing = match.serving === team;
+  const text = describeServeRole(t, match, team);
+  const lineLength = Math.max(...text.split('\n').map((line) => line.length));
 
   return (
     <View style={[styles.row, { minHeight: MIN_HEIGHT * scale }]}>
@@ -27,10 +30,11 @@ export default function ServeRole({ match, team, scale }) {
       <BoardText
         variant={isServing ? 'bodyStrong' : 'body'}
         size={TEXT_SIZE * scale}
+        maxSize={fitTextSize(lineLength, width - ICON_SIZE * scale)}
         color={isServing ? COLORS.text : COLORS.secondaryText}
         numberOfLines={4}
       >
-        {describeServeRole(t, match, team)}
+        {text}
       </BoardText>
     </View>
   );

@@ -11,7 +11,7 @@ import FittedDigits from '../common/FittedDigits';
 import BoardText from './BoardText';
 import ServeRole from './ServeRole';
 
-const MAX_NAME_SIZE = 24;
+const NAME_SIZE = 24;
 const CAPTION_LINE_HEIGHT = 34;
 /** The digits go below the name only if that makes them larger by this factor. */
 const MIN_VERTICAL_GAIN = 1.25;
@@ -28,16 +28,16 @@ function shouldLayOutHorizontally(match, { width, height }, scale) {
 }
 
 function computeLayout(match, { width, height }, scale) {
-  const maxSize = MAX_NAME_SIZE * scale;
   if (shouldLayOutHorizontally(match, { width, height }, scale)) {
     const captionWidth = width * SIDE_CAPTION_WIDTH_RATIO;
-    const nameSize = fitTextSize(countNameCharacters(match), captionWidth, maxSize);
-    return { isHorizontal: true, captionWidth, nameSize };
+    const maxNameSize = fitTextSize(countNameCharacters(match), captionWidth);
+    return { isHorizontal: true, captionWidth, maxNameSize };
   }
   const nameLength = Math.max(match.teamA.name.length, match.teamB.name.length);
   return {
     isHorizontal: false,
-    nameSize: fitTextSize(nameLength, width, maxSize),
+    captionWidth: width,
+    maxNameSize: fitTextSize(nameLength, width),
     maxDigitsHeight: width * MAX_DIGITS_HEIGHT_RATIO
   };
 }
@@ -62,14 +62,17 @@ export default function TeamScore({ match, team, scale }) {
             }
           >
             <BoardText
-              size={layout.nameSize}
+              size={NAME_SIZE * scale}
+              maxSize={layout.maxNameSize}
               color={color}
               numberOfLines={2}
               style={!layout.isHorizontal && styles.centeredText}
             >
               {name}
             </BoardText>
-            {hasNextPoint(match) && <ServeRole match={match} team={team} scale={scale} />}
+            {hasNextPoint(match) && (
+              <ServeRole match={match} team={team} width={layout.captionWidth} scale={scale} />
+            )}
           </View>
           <FittedDigits
             text={points.padStart(countPointDigits(match))}

@@ -15,14 +15,7 @@ export default function CourtsideBoard({ match, controls, scale }) {
   const isTimed = !isPlayedInSets(match);
   const [firstTeam, secondTeam] = getDisplayOrder(match).map((team) => (
     <View key={team} style={styles.team}>
-      <ScorePad
-        match={match}
-        team={team}
-        controls={controls}
-        hasBorder={false}
-
-        scale={scale}
-      />
+      <ScorePad match={match} team={team} controls={controls} hasBorder={false} scale={scale} />
       {isTimed && <ScoreButtons match={match} team={team} controls={controls} />}
     </View>
   ));

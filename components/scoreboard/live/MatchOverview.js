@@ -37,13 +37,14 @@ export default function MatchOverview({ match, controls, onCorrectClock }) {
     />
   );
   if (!isWide || !hasPeriods(match)) return clock;
-  if (isTablet && isLandscape)
+  if (isTablet && isLandscape) {
     return (
       <Grid columnCount={2}>
         {clock}
         {table}
       </Grid>
     );
+  }
   return (
     <>
       {clock}

@@ -38,7 +38,6 @@ function ResultCard({ match, style }) {
       <View>
         <MatchCard
           match={match}
-
           caption={match.winner ? startTime : describeOutcome(t, match) + SEPARATOR + startTime}
           onPress={() => navigation.navigate(ROUTES.matchSummary, { matchId: match.id })}
         >

@@ -15,13 +15,14 @@ export default function MatchReport({ match, header, details }) {
   const { isLandscape, isTablet } = useWindowLayout();
   const [period, setPeriod] = useState(null);
 
-  if (match.pointLog === '')
+  if (match.pointLog === '') {
     return (
       <ScrollBody>
         {header}
         {details}
       </ScrollBody>
     );
+  }
 
   const picker = match.sets.length > 1 && (
     <PeriodPicker match={match} period={period} onChange={setPeriod} />

@@ -1,16 +1,14 @@
 /** A generous average for Inter SemiBold. */
 const CHARACTER_WIDTH_EM = 0.6;
-const MIN_TEXT_SIZE = 12;
+export const MIN_TEXT_SIZE = 12;
 
-/** Returns the width that `characterCount` characters need at the smallest text size. */
-export function getMinTextWidth(characterCount) {
-  return characterCount * CHARACTER_WIDTH_EM * MIN_TEXT_SIZE;
+export function measureTextWidth(characterCount, size) {
+  return characterCount * CHARACTER_WIDTH_EM * size;
 }
 
 /** Returns the largest legible text size at which `characterCount` characters fit in `width`. */
-export function fitTextSize(characterCount, width, maxSize) {
-  const fittedSize = Math.floor(width / (characterCount * CHARACTER_WIDTH_EM));
-  return Math.max(MIN_TEXT_SIZE, Math.min(maxSize, fittedSize));
+export function fitTextSize(characterCount, width) {
+  return Math.max(MIN_TEXT_SIZE, Math.floor(width / measureTextWidth(characterCount, 1)));
 }
 
 function countWrappedCharacters(name) {
