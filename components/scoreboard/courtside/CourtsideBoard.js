@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   team: { flex: 1 },
   setColumn: { justifyContent: 'center', width: '18%' },
-  clockColumn: { justifyContent: 'center', width: '30%' }
+  clockColumn: { justifyContent: 'center', width: '30%', minWidth: 200 }
 });

@@ -2,16 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '../../../constants/sports';
 import { SPACING } from '../../../constants/theme';
 import useBoardScale from '../../../hooks/scoreboard/useBoardScale';
-import { getCounterValue } from '../../../libs/scoring/timed/actions';
 import Grid from '../../common/Grid';
 import ClockButton from '../ClockButton';
 import ClockDigits from '../ClockDigits';
 import ClockPeriod from '../ClockPeriod';
-import Tally from './Tally';
+import CounterTally from './CounterTally';
 
 const PERIOD_SIZE = 24;
 const CLOCK_HEIGHT = 60;
-const COUNTER_DIGIT_SIZE = 28;
 const MAX_WIDTH = 240;
 
 /** The period, the clock and its button, and the fouls and timeouts of a sport that has them. */
@@ -29,15 +27,9 @@ export default function CourtsideClock({ match, controls }) {
         <ClockDigits match={match} />
       </View>
       {counters.length > 0 && (
-        <Grid columnCount={counters.length} gap={SPACING.xl}>
+        <Grid columnCount={counters.length} gap={SPACING.md}>
           {counters.map((counter) => (
-            <Tally
-              key={counter}
-              match={match}
-              unit={counter}
-              getValue={(team) => getCounterValue(match, counter, team)}
-              digitSize={COUNTER_DIGIT_SIZE}
-            />
+            <CounterTally key={counter} match={match} counter={counter} controls={controls} />
           ))}
         </Grid>
       )}
@@ -46,7 +38,7 @@ export default function CourtsideClock({ match, controls }) {
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', gap: SPACING.md, width: '100%' },
+  column: { alignSelf: 'center', gap: SPACING.sm, width: '100%' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

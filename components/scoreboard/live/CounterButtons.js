@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '../../../constants/sports';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
+import { COLORS, SPACING } from '../../../constants/theme';
 import useBoardScale from '../../../hooks/scoreboard/useBoardScale';
-import { getTeam } from '../../../libs/scoring/teams';
 import { getCounterValue } from '../../../libs/scoring/timed/actions';
-import ScalePressable from '../../common/ScalePressable';
 import BoardText from '../BoardText';
+import CounterButton from '../CounterButton';
 
 const VALUE_SIZE = 19;
 const LABEL_SIZE = 13;
@@ -15,28 +14,31 @@ const LABEL_SIZE = 13;
 export default function CounterButtons({ match, team, controls }) {
   const { t } = useTranslation();
   const scale = useBoardScale();
-  const { name } = getTeam(match, team);
 
   return (
     <View style={styles.row}>
       {SPORTS[match.sport].counters.map((counter) => {
         const count = getCounterValue(match, counter, team);
-        const label = t(`scoreboard.live.${counter}`, { count });
         return (
-          <ScalePressable
+          <CounterButton
             key={counter}
-            aria-label={t('scoreboard.live.counter', { count, label, name })}
-            accessibilityHint={t('scoreboard.live.counterHint')}
-            onPress={() => controls.dispatchAction({ type: counter, team })}
-            style={[styles.button, { height: SIZES.buttonHeight * scale }]}
+            match={match}
+            team={team}
+            counter={counter}
+            controls={controls}
           >
             <BoardText variant="heading" size={VALUE_SIZE * scale}>
               {count}
             </BoardText>
-            <BoardText variant="caption" size={LABEL_SIZE * scale} color={COLORS.secondaryText}>
-              {label}
+            <BoardText
+              variant="caption"
+              size={LABEL_SIZE * scale}
+              maxSize={LABEL_SIZE * scale}
+              color={COLORS.secondaryText}
+            >
+              {t(`scoreboard.live.${counter}`, { count })}
             </BoardText>
-          </ScalePressable>
+          </CounterButton>
         );
       })}
     </View>
@@ -44,12 +46,5 @@ export default function CounterButtons({ match, team, controls }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.button,
-    backgroundColor: COLORS.surface
-  }
+  row: { flexDirection: 'row', gap: SPACING.xs }
 });

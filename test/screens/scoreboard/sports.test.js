@@ -61,6 +61,15 @@ describe('basketball', () => {
     expect(screen.getByRole('button', { name: '1 Foul for Away' })).toBeOnTheScreen();
   });
 
+  test('counts a timeout that is tapped courtside', async () => {
+    await startSport('Basketball');
+
+    await pressButton('Full screen');
+    await pressButton('0 Timeouts for Home');
+
+    expect(screen.getByRole('button', { name: '1 Timeout for Home' })).toBeOnTheScreen();
+  });
+
   test.each([
     ['Overtime', 'Clock 05:00'],
     ['Draw', 'DRAW']
