@@ -12,9 +12,11 @@ import useMatchControls from '../hooks/scoreboard/useMatchControls';
 import useKeepAwakeSetting from '../hooks/useKeepAwakeSetting';
 import { useMatchStore } from '../stores/matchStore';
 
+/** Subscribes to no score, so that a point re-renders the board and not the header. */
 export default function LiveMatchScreen({ navigation }) {
   const { t } = useTranslation();
-  const match = useMatchStore((state) => state.match);
+  const matchId = useMatchStore(({ match }) => match.id);
+  const isFinished = useMatchStore(({ match }) => match.status === 'finished');
   const controls = useMatchControls();
   const isFocused = useIsFocused();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -23,10 +25,10 @@ export default function LiveMatchScreen({ navigation }) {
   useKeepAwakeSetting();
 
   useEffect(() => {
-    if (isFocused && match.status === 'finished') {
-      navigation.replace(ROUTES.matchSummary, { matchId: match.id, hasJustFinished: true });
+    if (isFocused && isFinished) {
+      navigation.replace(ROUTES.matchSummary, { matchId, hasJustFinished: true });
     }
-  }, [isFocused, match.id, match.status, navigation]);
+  }, [isFinished, isFocused, matchId, navigation]);
 
   function correctClock(readingMs) {
     setIsClockSheetVisible(false);
@@ -34,10 +36,9 @@ export default function LiveMatchScreen({ navigation }) {
   }
 
   return (
-    <Screen header={<LiveHeader match={match} onOpenMenu={() => setIsMenuVisible(true)} />}>
-      <LiveBoard match={match} controls={controls} onCorrectClock={openClockSheet} />
+    <Screen header={<LiveHeader onOpenMenu={() => setIsMenuVisible(true)} />}>
+      <LiveBoard controls={controls} onCorrectClock={openClockSheet} />
       <MatchMenu
-        match={match}
         controls={controls}
         isVisible={isMenuVisible}
         onCorrectClock={openClockSheet}
@@ -48,7 +49,7 @@ export default function LiveMatchScreen({ navigation }) {
         title={t('scoreboard.clock.correct')}
         onClose={() => setIsClockSheetVisible(false)}
       >
-        <ClockForm match={match} onSubmit={correctClock} />
+        <ClockForm onSubmit={correctClock} />
       </Sheet>
     </Screen>
   );

@@ -9,7 +9,7 @@ import Section from '../components/common/Section';
 import SplitView from '../components/common/SplitView';
 import TabHeader from '../components/common/TabHeader';
 import BoardPreview from '../components/scoreboard/setup/BoardPreview';
-import ResumeCard from '../components/scoreboard/setup/ResumeCard';
+import MatchInProgress from '../components/scoreboard/setup/MatchInProgress';
 import SportOptions from '../components/scoreboard/setup/SportOptions';
 import SportPicker from '../components/scoreboard/setup/SportPicker';
 import TeamsSection from '../components/scoreboard/setup/TeamsSection';
@@ -48,7 +48,7 @@ export default function MatchSetupScreen({ navigation }) {
   if (isLandscape) {
     const left = (
       <ScrollBody contentStyle={styles.leftColumn}>
-        <ResumeCard />
+        <MatchInProgress />
         {isTablet ? <BoardPreview /> : <SportPicker />}
         {!isTablet && options}
       </ScrollBody>
@@ -73,7 +73,7 @@ export default function MatchSetupScreen({ navigation }) {
   return (
     <Screen header={header}>
       <ScrollBody>
-        <ResumeCard />
+        <MatchInProgress />
         <SportPicker />
         {isTablet && <BoardPreview />}
         <TeamsSection />

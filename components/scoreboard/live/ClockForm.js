@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FONTS } from '../../../constants/theme';
 import { formatReading, getClockRange } from '../../../libs/scoring/timed/clock';
 import { createClockEntry, parseClockEntry } from '../../../libs/scoring/timed/clockEntry';
+import { useMatchStore } from '../../../stores/matchStore';
 import Button from '../../common/Button';
 import Grid from '../../common/Grid';
 import Notice from '../../common/Notice';
@@ -13,8 +14,9 @@ import TextField from '../../common/TextField';
 const FIELDS = ['minutes', 'seconds'];
 
 /** Asks for a clock reading, and passes it to `onSubmit` in milliseconds. */
-export default function ClockForm({ match, onSubmit }) {
+export default function ClockForm({ onSubmit }) {
   const { t } = useTranslation();
+  const match = useMatchStore((state) => state.match);
   const [entry, setEntry] = useState(() => createClockEntry(match, Date.now()));
   const { readingMs, error } = parseClockEntry(match, entry);
   const { minMs, maxMs } = getClockRange(match);

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../../constants/routes';
 import { SPACING } from '../../../constants/theme';
-import { canUndo } from '../../../libs/scoring/match';
-import { isPlayedInSets } from '../../../libs/scoring/setRules';
 import Button from '../../common/Button';
-import PeriodButtons from '../PeriodButtons';
 
-export default function LiveActions({ match, controls, isStacked }) {
+/** Undo, followed by the `periodButtons` of a timed sport, or else by Swap and Stats. */
+function LiveActions({ controls, canUndo, isStacked, periodButtons }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buttonProps = { variant: 'secondary', style: styles.button };
@@ -18,11 +17,13 @@ export default function LiveActions({ match, controls, isStacked }) {
       <Button
         icon="undo"
         label={t('common.undo')}
-        disabled={!canUndo(match)}
+        disabled={!canUndo}
         onPress={controls.undoLastAction}
         {...buttonProps}
       />
-      {isPlayedInSets(match) ? (
+      {periodButtons ? (
+        <View style={styles.periodButtons}>{periodButtons}</View>
+      ) : (
         <>
           <Button
             icon={isStacked ? 'swap-vertical' : 'swap-horizontal'}
@@ -37,14 +38,12 @@ export default function LiveActions({ match, controls, isStacked }) {
             {...buttonProps}
           />
         </>
-      ) : (
-        <View style={styles.periodButtons}>
-          <PeriodButtons match={match} controls={controls} />
-        </View>
       )}
     </View>
   );
 }
+
+export default memo(LiveActions);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '../../../constants/sports';
 import { SPACING } from '../../../constants/theme';
+import useMatchWhileFocused from '../../../hooks/scoreboard/useMatchWhileFocused';
 import useWindowLayout from '../../../hooks/useWindowLayout';
+import { canUndo } from '../../../libs/scoring/match';
 import { hasPeriods } from '../../../libs/scoring/scoreboard';
 import { isPlayedInSets } from '../../../libs/scoring/setRules';
 import { getDisplayOrder } from '../../../libs/scoring/teams';
 import { hasClock } from '../../../libs/scoring/timed/clock';
 import ActionBar from '../../common/ActionBar';
+import PeriodButtons from '../PeriodButtons';
 import LiveActions from './LiveActions';
 import LiveMomentum from './LiveMomentum';
 import LiveStatistics from './LiveStatistics';
@@ -14,7 +17,8 @@ import MatchOverview from './MatchOverview';
 import TeamControls from './TeamControls';
 
 /** Arranges the live screen for the window: stacked, three columns, or with live statistics. */
-export default function LiveBoard({ match, controls, onCorrectClock }) {
+export default function LiveBoard({ controls, onCorrectClock }) {
+  const match = useMatchWhileFocused();
   const { isLandscape, isTablet } = useWindowLayout();
   const hasStatistics = isTablet && isPlayedInSets(match);
   const isStacked = !isLandscape && !hasStatistics && SPORTS[match.sport].counters.length === 0;
@@ -22,7 +26,16 @@ export default function LiveBoard({ match, controls, onCorrectClock }) {
   const overview = (
     <MatchOverview match={match} controls={controls} onCorrectClock={onCorrectClock} />
   );
-  const actions = <LiveActions match={match} controls={controls} isStacked={isStacked} />;
+  const actions = (
+    <LiveActions
+      controls={controls}
+      canUndo={canUndo(match)}
+      isStacked={isStacked}
+      periodButtons={
+        isPlayedInSets(match) ? null : <PeriodButtons match={match} controls={controls} />
+      }
+    />
+  );
   const teams = getDisplayOrder(match).map((team) => (
     <TeamControls key={team} match={match} team={team} controls={controls} isStacked={isStacked} />
   ));

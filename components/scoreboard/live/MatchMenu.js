@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../../constants/routes';
 import { TEAMS } from '../../../constants/sports';
+import useMatchWhileFocused from '../../../hooks/scoreboard/useMatchWhileFocused';
 import { isPlayedInSets } from '../../../libs/scoring/setRules';
 import { getTeam } from '../../../libs/scoring/teams';
 import { canChangeServeOrder } from '../../../libs/scoring/tennis/doubles';
@@ -9,9 +10,10 @@ import { hasClock } from '../../../libs/scoring/timed/clock';
 import { getPeriodOptions, hasTimedPeriods } from '../../../libs/scoring/timed/periods';
 import MenuSheet from '../../common/MenuSheet';
 
-export default function MatchMenu({ match, controls, isVisible, onCorrectClock, onClose }) {
+export default function MatchMenu({ controls, isVisible, onCorrectClock, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const match = useMatchWhileFocused();
   const hasFinishButton = getPeriodOptions(match).some(({ type }) => type === 'endMatch');
 
   const serveOrderItems = TEAMS.filter((team) => canChangeServeOrder(match, team)).map((team) => ({

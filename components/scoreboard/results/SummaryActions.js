@@ -7,7 +7,7 @@ import ActionBar from '../../common/ActionBar';
 import Button from '../../common/Button';
 
 /** A tap this soon after the summary opens was meant for the live screen. */
-const STRAY_TAP_DELAY_MS = 1000;
+const INPUT_LOCK_DURATION_MS = 1000;
 
 export default function SummaryActions({ match, hasJustFinished }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export default function SummaryActions({ match, hasJustFinished }) {
   const [isDisabled, setIsDisabled] = useState(hasJustFinished);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsDisabled(false), STRAY_TAP_DELAY_MS);
+    const timer = setTimeout(() => setIsDisabled(false), INPUT_LOCK_DURATION_MS);
     return () => clearTimeout(timer);
   }, []);
 

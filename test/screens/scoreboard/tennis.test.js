@@ -196,7 +196,7 @@ describe('after match point', () => {
     expect(sharing.shareText).toHaveBeenCalledWith('Home def. Away 6-0 6-0');
   });
 
-  test.each(['Rematch', 'Undo'])('ignores a stray tap on %s', async (buttonName) => {
+  test.each(['Rematch', 'Undo'])('ignores %s in the first second', async (buttonName) => {
     await winMatch();
 
     await pressButton(buttonName);
