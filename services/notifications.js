@@ -17,13 +17,17 @@ Notifications.setNotificationHandler({
   })
 });
 
+async function hasPermission() {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 export default {
   /** Android 14 and later deny exact alarms by default, and this SDK cannot query the setting. */
   needsExactAlarmPermission: Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
 
   openExactAlarmSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
 
-  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+  hasPermission,
 
   /** Resolves to whether notifications are allowed. The system prompts only while it may. */
   async requestPermission({ channelName }) {
@@ -36,7 +40,8 @@ export default {
         audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM }
       });
     }
-    return (await Notifications.requestPermissionsAsync()).granted;
+    // On Android a request starts the system's permission activity even if it has been granted.
+    return (await hasPermission()) || (await Notifications.requestPermissionsAsync()).granted;
   },
 
   scheduleNotification: ({ title, body, timeMs }) =>

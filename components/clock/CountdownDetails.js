@@ -16,6 +16,10 @@ export default function CountdownDetails() {
   const { notifications } = useServices();
   const durationText = useDurationText(useTimerStore((state) => state.timer.countdownTotalMs));
   const isDenied = useTimerStore((state) => state.isNotificationAllowed === false);
+  // While this is false, NotificationNotice leads to the setting.
+  const hasOpenedExactAlarmSettings = useTimerStore(
+    (state) => state.preferences.hasOpenedExactAlarmSettings
+  );
   useKeepAwakeSetting();
 
   return (
@@ -29,7 +33,7 @@ export default function CountdownDetails() {
             label={t('clock.notification.label')}
             description={t(isDenied ? 'clock.notification.off' : 'clock.notification.on')}
           />
-          {notifications.needsExactAlarmPermission && (
+          {hasOpenedExactAlarmSettings && (
             <LinkRow
               icon="alarm"
               label={t('clock.notification.exactAlarms')}

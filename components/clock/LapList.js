@@ -8,8 +8,6 @@ import { useTimerStore } from '../../stores/timerStore';
 import CurrentLapRow from './CurrentLapRow';
 import LapRow from './LapRow';
 
-const TABLET_HEIGHT_FRACTION = 0.29;
-
 // The header, which is the lap in progress, is one row high.
 function getItemLayout(_rows, index) {
   return { index, length: SIZES.rowHeight, offset: (index + 1) * SIZES.rowHeight };
@@ -24,7 +22,7 @@ function renderRow({ item }) {
 }
 
 export default function LapList() {
-  const { height, isTablet } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const laps = useTimerStore((state) => state.timer.laps);
   const rows = useMemo(() => listLapRows(laps), [laps]);
   useKeepAwakeSetting();
@@ -39,11 +37,12 @@ export default function LapList() {
       maxToRenderPerBatch={5}
       windowSize={5}
       alwaysBounceVertical={false}
-      style={[styles.list, isTablet && { height: height * TABLET_HEIGHT_FRACTION }]}
+      style={[styles.list, !isTablet && styles.phoneList]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, borderRadius: RADII.card, backgroundColor: COLORS.surface }
+  list: { borderRadius: RADII.card, backgroundColor: COLORS.surface },
+  phoneList: { flexGrow: 0 }
 });

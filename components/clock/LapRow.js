@@ -6,36 +6,27 @@ import { formatPreciseDuration } from '../../libs/time/durations';
 import AppText from '../common/AppText';
 
 const RANK_COLORS = { fastest: COLORS.success, slowest: COLORS.accent };
-const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function LapRow({ number, lapMs, totalMs, rank, hasDivider }) {
   const { t } = useTranslation();
   return (
     <View accessible style={[styles.row, hasDivider && styles.divider]}>
       <View style={styles.title}>
-        <AppText {...SINGLE_LINE_PROPS}>{t('clock.stopwatch.lapNumber', { number })}</AppText>
+        <AppText>{t('clock.stopwatch.lapNumber', { number })}</AppText>
         {rank && (
           <AppText variant="caption" color={RANK_COLORS[rank]} style={styles.rank}>
             {t(`clock.stopwatch.${rank}`)}
           </AppText>
         )}
       </View>
-      <AppText
-        variant="bodyStrong"
-        color={RANK_COLORS[rank]}
-        {...SINGLE_LINE_PROPS}
-        style={styles.time}
-      >
-        {formatPreciseDuration(lapMs)}
-      </AppText>
-      <AppText
-        variant="caption"
-        color={COLORS.secondaryText}
-        {...SINGLE_LINE_PROPS}
-        style={styles.time}
-      >
-        {formatPreciseDuration(totalMs)}
-      </AppText>
+      <View style={styles.times}>
+        <AppText variant="bodyStrong" color={RANK_COLORS[rank]} style={styles.time}>
+          {formatPreciseDuration(lapMs)}
+        </AppText>
+        <AppText variant="caption" color={COLORS.secondaryText} style={[styles.time, styles.total]}>
+          {formatPreciseDuration(totalMs)}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -51,7 +42,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg
   },
   divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.border },
-  title: { flex: 1, minWidth: 68 },
+  title: { minWidth: 68 },
   rank: { fontSize: 12, lineHeight: 15 },
-  time: { flexShrink: 1, minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] }
+  // With large text in a narrow list, the total wraps under the lap time.
+  times: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md
+  },
+  time: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  total: { lineHeight: 15 }
 });

@@ -5,6 +5,7 @@ import { getStopwatchStatus } from '../../libs/time/stopwatch';
 import { useTimerStore } from '../../stores/timerStore';
 import FullScreenReadout from './FullScreenReadout';
 import StopwatchReadout from './StopwatchReadout';
+import StopwatchTicker from './StopwatchTicker';
 
 export default function StopwatchDisplay() {
   const { t } = useTranslation();
@@ -21,7 +22,9 @@ export default function StopwatchDisplay() {
 
   return (
     <FullScreenReadout actions={actions} areControlsPinned={getStopwatchStatus(timer) === 'idle'}>
-      <StopwatchReadout caption={caption} />
+      <StopwatchTicker>
+        <StopwatchReadout caption={caption} />
+      </StopwatchTicker>
     </FullScreenReadout>
   );
 }

@@ -1,3 +1,4 @@
+const HUNDREDTH_MS = 10;
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -18,6 +19,10 @@ export function roundUpToSecond(timeMs) {
   return Math.ceil(timeMs / SECOND_MS) * SECOND_MS;
 }
 
+export function roundDownToHundredth(durationMs) {
+  return durationMs - (durationMs % HUNDREDTH_MS);
+}
+
 /** Returns 'mm:ss', or 'h:mm:ss' from one hour. Fractions of a second are dropped. */
 export function formatDuration(durationMs) {
   const { hours, minutes, seconds } = splitDuration(durationMs);
@@ -26,7 +31,7 @@ export function formatDuration(durationMs) {
 }
 
 export function formatHundredths(durationMs) {
-  return padTwoDigits(Math.floor((durationMs % SECOND_MS) / 10));
+  return padTwoDigits(Math.floor((durationMs % SECOND_MS) / HUNDREDTH_MS));
 }
 
 /** Returns formatDuration's text with hundredths of a second, such as '01:10.42'. */

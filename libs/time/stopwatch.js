@@ -1,5 +1,6 @@
 // `stopwatchElapsedMs` is the reading at `stopwatchStartedAt`, which is null while stopped.
 // `laps` holds the duration of each completed lap, oldest first.
+import { roundDownToHundredth } from './durations';
 
 /** Returns 'idle', 'running' or 'stopped'. */
 export function getStopwatchStatus({ stopwatchStartedAt, stopwatchElapsedMs }) {
@@ -36,8 +37,9 @@ export function sumLaps(laps) {
   return laps.reduce((sum, lapMs) => sum + lapMs, 0);
 }
 
+/** A lap is stored at the displayed precision, so that the displayed laps add up to their total. */
 export function recordLap(timer, nowMs) {
-  const lapMs = getElapsedMs(timer, nowMs) - sumLaps(timer.laps);
+  const lapMs = roundDownToHundredth(getElapsedMs(timer, nowMs)) - sumLaps(timer.laps);
   return { ...checkpointStopwatch(timer, nowMs), laps: [...timer.laps, lapMs] };
 }
 

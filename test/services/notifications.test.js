@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelScheduledNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -22,6 +23,15 @@ test('creates the channel before the permission prompt, on Android only', async 
   await notifications.requestPermission({ channelName: 'Countdown' });
 
   expect(calls).toEqual(Platform.select({ android: ['channel', 'prompt'], ios: ['prompt'] }));
+});
+
+test('does not request a permission that is already granted', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Notifications.requestPermissionsAsync.mockClear();
+
+  await notifications.requestPermission({ channelName: 'Countdown' });
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('cancels the notification that it scheduled', async () => {

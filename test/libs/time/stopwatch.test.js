@@ -29,6 +29,19 @@ test('a lap lasts from the end of the previous lap', () => {
   expect(recordLap(recordLap(runningTimer, 5000), 12000).laps).toEqual([5000, 7000]);
 });
 
+test('laps add up to the reading in hundredths of a second', () => {
+  expect(recordLap(recordLap(runningTimer, 5009), 10018).laps).toEqual([5000, 5010]);
+});
+
+test.each([
+  ['a lap', recordLap],
+  ['stopping', stopStopwatch]
+])('%s between two ticks does not lower the reading', (_description, applyAction) => {
+  const latestTickMs = 4980;
+
+  expect(getElapsedMs(applyAction(runningTimer, 5009), latestTickMs)).toBe(5009);
+});
+
 test('resetting clears the reading and the laps', () => {
   expect(resetStopwatch(recordLap(runningTimer, 5000))).toMatchObject({
     stopwatchStartedAt: null,

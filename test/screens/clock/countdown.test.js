@@ -67,6 +67,12 @@ test('the countdown keeps running while the app is closed', async () => {
   expect(getReading()).toBe('08:30');
 });
 
+test('the full-screen view, which has no keypad, does not offer Clear', async () => {
+  await pressButtons('Start', 'Full screen', 'Reset');
+
+  expect(screen.queryByRole('button', { name: 'Clear' })).toBeNull();
+});
+
 describe('the end', () => {
   beforeEach(() => pressButtons('2', 'Start'));
 
@@ -198,7 +204,14 @@ describe('where exact alarms need permission', () => {
     await pressButton('Open settings');
 
     expect(notifications.openExactAlarmSettings).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText(/the alert may be late/)).toBeNull();
+  });
+
+  test('a link replaces the notice once the setting has been opened', async () => {
+    await pressButton('Open settings');
+
+    expect(screen.getAllByText(/Alarms & reminders/).map(({ props }) => props.children)).toEqual([
+      'Alarms & reminders'
+    ]);
   });
 
   test('returning to the app schedules the alert again', async () => {
