@@ -23,12 +23,7 @@ export default function EffectsScreen() {
   const { effect } = preset;
   const isDenied = EFFECTS[effect].needsMicrophone && microphonePermission.status === 'denied';
   const handleStart = () => startEffect(effect);
-
-  const settings = isDenied ? (
-    <MicrophoneNotice />
-  ) : (
-    <PresetSliders preset={preset} onChange={(changes) => updatePreset(effect, changes)} />
-  );
+  const handleChange = (changes) => updatePreset(effect, changes);
 
   const actionBar = (
     <ActionBar hasDivider={false}>
@@ -48,7 +43,8 @@ export default function EffectsScreen() {
       <EffectsLayout
         grid={<EffectGrid />}
         summary={<EffectSummary preset={preset} />}
-        settings={settings}
+        sliders={<PresetSliders preset={preset} onChange={handleChange} />}
+        notice={isDenied && <MicrophoneNotice />}
         actionBar={actionBar}
       />
     </Screen>

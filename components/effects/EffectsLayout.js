@@ -6,8 +6,11 @@ import SplitView from '../common/SplitView';
 
 const GRID_WEIGHTS = { phone: 1.15, tablet: 1.6 };
 
-/** Arranges the parts of the Effects tab for the window. Only tablets show the `summary`. */
-export default function EffectsLayout({ grid, summary, settings, actionBar }) {
+/**
+ * Arranges the parts of the Effects tab for the window. Only tablets show the `summary`. A `notice`
+ * replaces the `sliders`, and does not scroll with the grid.
+ */
+export default function EffectsLayout({ grid, summary, sliders, notice, actionBar }) {
   const { isLandscape, isTablet } = useWindowLayout();
 
   if (isLandscape) {
@@ -19,7 +22,7 @@ export default function EffectsLayout({ grid, summary, settings, actionBar }) {
           <>
             <ScrollBody contentStyle={styles.column}>
               {isTablet && summary}
-              {settings}
+              {notice || sliders}
             </ScrollBody>
             {actionBar}
           </>
@@ -35,7 +38,7 @@ export default function EffectsLayout({ grid, summary, settings, actionBar }) {
         <View style={styles.footer}>
           <View style={styles.footerSummary}>{summary}</View>
           <View style={styles.footerControls}>
-            <View style={styles.footerSettings}>{settings}</View>
+            <View style={styles.footerSettings}>{notice || sliders}</View>
             {actionBar}
           </View>
         </View>
@@ -47,8 +50,9 @@ export default function EffectsLayout({ grid, summary, settings, actionBar }) {
     <>
       <ScrollBody contentStyle={styles.column}>
         {grid}
-        {settings}
+        {!notice && sliders}
       </ScrollBody>
+      {notice && <View style={styles.notice}>{notice}</View>}
       {actionBar}
     </>
   );
@@ -57,6 +61,7 @@ export default function EffectsLayout({ grid, summary, settings, actionBar }) {
 const styles = StyleSheet.create({
   column: { maxWidth: '100%', paddingBottom: 0 },
   gridColumn: { maxWidth: '100%', paddingRight: 0, paddingBottom: SPACING.md },
+  notice: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
   footer: { flexDirection: 'row', paddingTop: SPACING.xl, paddingLeft: SPACING.lg },
   footerSummary: { flex: 1, paddingBottom: SPACING.md },
   footerControls: { flex: 1, justifyContent: 'space-between' },
