@@ -21,6 +21,7 @@ export default function EffectDisplayScreen({ route }) {
   return (
     <FullScreenShell>
       <EffectPlayer
+        key={preset.effect}
         preset={preset}
         isPaused={isPaused}
         onMicrophoneError={() => setHasMicrophoneError(true)}

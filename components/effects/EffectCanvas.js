@@ -3,18 +3,17 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { getRuntimeEffect } from '../../hooks/effects/effectShader';
 import { getColorChannels } from '../../libs/effects/colorScale';
-import { FRAME_FUNCTIONS, STILL_FRAMES } from '../../libs/effects/frames';
+import { STILL_FRAMES } from '../../libs/effects/frames';
 
 const PAUSED_GAIN = 0.25;
 
-/** Draws the shared `playback` state with one shader, or a dim still frame while `isPaused`. */
-export default function EffectCanvas({ effect, color, playback, isPaused, width, height }) {
-  const computeFrame = FRAME_FUNCTIONS[effect];
+/** Draws the shared `frame` with one shader, or a dim still frame while `isPaused`. */
+export default function EffectCanvas({ effect, color, frame, isPaused, width, height }) {
   const stillFrame = STILL_FRAMES[effect];
   const tint = getColorChannels(color);
 
   const uniforms = useDerivedValue(() => ({
-    ...(isPaused ? stillFrame : computeFrame(playback.get())),
+    ...(isPaused ? stillFrame : frame.get()),
     size: [width, height],
     tint,
     gain: isPaused ? PAUSED_GAIN : 1

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useEffectPlayback from '../../hooks/effects/useEffectPlayback';
+import useEffectFrame from '../../hooks/effects/useEffectFrame';
 import useIsScreenActive from '../../hooks/useIsScreenActive';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import EffectCanvas from './EffectCanvas';
@@ -10,7 +10,7 @@ export default function EffectPlayer({ preset, isPaused, onMicrophoneError }) {
   const { t } = useTranslation();
   const [size, handleLayout] = useMeasuredSize();
   const isPlaying = useIsScreenActive() && !isPaused;
-  const playback = useEffectPlayback(preset, { isPlaying, onMicrophoneError });
+  const frame = useEffectFrame(preset, { isPlaying, onMicrophoneError });
   const name = t(`effects.names.${preset.effect}`);
 
   return (
@@ -25,7 +25,7 @@ export default function EffectPlayer({ preset, isPaused, onMicrophoneError }) {
         <EffectCanvas
           effect={preset.effect}
           color={preset.color}
-          playback={playback}
+          frame={frame}
           isPaused={isPaused}
           {...size}
         />

@@ -1,4 +1,5 @@
-import { METERING_INTERVAL_MS, SILENCE_DB } from '../../constants/effects';
+import { METERING_INTERVAL_MS } from '../../constants/effects';
+import { convertEnergyToDb } from '../../libs/effects/decibels';
 
 const AUDIO_CONSTRAINTS = {
   audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false }
@@ -16,7 +17,7 @@ function readLevelDb(analyser) {
   const samples = new Float32Array(analyser.fftSize);
   analyser.getFloatTimeDomainData(samples);
   const energy = samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length;
-  return Math.max(SILENCE_DB, 10 * Math.log10(energy));
+  return convertEnergyToDb(energy);
 }
 
 export function createBrowserMicrophone() {

@@ -1,16 +1,22 @@
 import { useCallback, useEffect } from 'react';
 import { useDerivedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { EFFECTS } from '../../constants/effects';
+import { areFramesEqual, FRAME_FUNCTIONS } from '../../libs/effects/frames';
 import { advancePlayback, INITIAL_PLAYBACK } from '../../libs/effects/playback';
 import useSoundInput from './useSoundInput';
 
-/** Returns the shared playback state of a preset, advanced on the UI thread while `isPlaying`. */
-export default function useEffectPlayback(
+/**
+ * Returns the current frame of a preset as a shared value, advanced on the UI thread while
+ * `isPlaying`. It is set only when the frame differs, because each set redraws the whole canvas.
+ */
+export default function useEffectFrame(
   { effect, frequencyHz, sensitivity },
   { isPlaying, onMicrophoneError }
 ) {
   const { isStatic, needsMicrophone } = EFFECTS[effect];
+  const computeFrame = FRAME_FUNCTIONS[effect];
   const playback = useSharedValue(INITIAL_PLAYBACK);
+  const frame = useSharedValue(computeFrame(INITIAL_PLAYBACK));
   // Shared, so that dragging the slider does not register a new frame callback at each step.
   const sharedFrequencyHz = useDerivedValue(() => frequencyHz);
   const { soundLevel, hasPendingBeat } = useSoundInput({
@@ -30,8 +36,10 @@ export default function useEffectPlayback(
       };
       hasPendingBeat.set(false);
       playback.set(advancePlayback(playback.get(), input));
+      const nextFrame = computeFrame(playback.get());
+      if (!areFramesEqual(nextFrame, frame.get())) frame.set(nextFrame);
     },
-    [hasPendingBeat, playback, sharedFrequencyHz, soundLevel]
+    [computeFrame, frame, hasPendingBeat, playback, sharedFrequencyHz, soundLevel]
   );
   const frameCallback = useFrameCallback(handleFrame, false);
 
@@ -39,5 +47,5 @@ export default function useEffectPlayback(
     frameCallback.setActive(isPlaying && !isStatic);
   }, [frameCallback, isPlaying, isStatic]);
 
-  return playback;
+  return frame;
 }

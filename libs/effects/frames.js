@@ -15,7 +15,8 @@ const PARTY_CYCLES_PER_TURN = 48;
 
 const BEAT_DECAY_MS = 150;
 const BEAT_RING_TRAVEL_MS = 450;
-const BEAT_RING_MAX_RADIUS = 4;
+/** By then the flash and its ring have faded out, and the frame stops changing. */
+const BEAT_DURATION_MS = 1200;
 
 function computeSolidFrame() {
   'worklet';
@@ -73,10 +74,8 @@ function computeCandleFrame({ elapsedMs }) {
 
 function computeBeatFlashFrame({ sinceFlashMs }) {
   'worklet';
-  return {
-    level: Math.exp(-sinceFlashMs / BEAT_DECAY_MS),
-    ringRadius: Math.min(BEAT_RING_MAX_RADIUS, sinceFlashMs / BEAT_RING_TRAVEL_MS)
-  };
+  const ageMs = Math.min(sinceFlashMs, BEAT_DURATION_MS);
+  return { level: Math.exp(-ageMs / BEAT_DECAY_MS), ringRadius: ageMs / BEAT_RING_TRAVEL_MS };
 }
 
 function computeVolumeWaveFrame({ meter }) {
@@ -96,6 +95,11 @@ export const FRAME_FUNCTIONS = {
   beatFlash: computeBeatFlashFrame,
   volumeWave: computeVolumeWaveFrame
 };
+
+export function areFramesEqual(first, second) {
+  'worklet';
+  return JSON.stringify(first) === JSON.stringify(second);
+}
 
 /** The frame that represents each effect on its tile and while it is paused. */
 export const STILL_FRAMES = {

@@ -24,6 +24,8 @@ export const CANDLE_SHADER = `
   const float FLAME_BASE_Y = 0.15;
   const float WAX_TOP_Y = 0.2;
   const float WAX_RADIUS = 0.15;
+  // Covers the wax and the flame at its furthest sway.
+  const float CANDLE_HALF_WIDTH = 0.16;
   const float RIM_FORESHORTENING = 0.18;
 
   float3 drawWax(float3 background, float2 point) {
@@ -64,6 +66,10 @@ export const CANDLE_SHADER = `
     float radius = length((point - float2(0.03 * sway, -0.04)) * float2(1, 0.8));
     float3 halo = 0.42 * tint * tint * getGlow(radius, 0.6 * level);
     halo += 0.45 * tint * getGlow(radius, 0.19 * level);
-    return drawWick(drawFlame(drawWax(level * halo, point), point), point);
+    float3 color = level * halo;
+    if (abs(point.x) < CANDLE_HALF_WIDTH) {
+      color = drawWick(drawFlame(drawWax(color, point), point), point);
+    }
+    return color;
   }
 `;

@@ -30,13 +30,19 @@ export const POLICE_SHADER = `
   const float LED_PITCH = 0.11;
   const float2 LAMP_MARGIN = float2(0.14, 0.3);
 
-  float3 drawLamp(float2 point, float2 boxSize, float3 color, float level) {
-    float2 halfSize = floor((boxSize - LAMP_MARGIN) / LED_PITCH) * LED_PITCH / 2;
-    float housingDistance = getBoxDistance(point, halfSize + 0.025, 0.07);
-    float spill = getGlow(max(0, housingDistance), mix(0.01, 0.25, level));
-    float3 light = color * 0.85 * level * level * spill;
+  float getHousingDistance(float2 point, float2 halfSize) {
+    return getBoxDistance(point, halfSize + 0.025, 0.07);
+  }
+
+  float3 drawSpill(float housingDistance, float3 color, float level) {
+    return color * 0.85 * level * level * getGlow(max(0, housingDistance), mix(0.01, 0.25, level));
+  }
+
+  float3 drawLamp(float2 point, float2 halfSize, float3 color, float level) {
+    float housingDistance = getHousingDistance(point, halfSize);
+    float3 light = drawSpill(housingDistance, color, level);
     light += mix(color, WHITE, 0.3) * mix(0.14, 0.5, level) * getGlow(housingDistance, 0.005);
-    if (getBoxDistance(point, halfSize, 0) > 0) return light;
+    if (any(greaterThan(abs(point), halfSize))) return light;
 
     float ledOffset = length(mod(point + halfSize, LED_PITCH) - LED_PITCH / 2);
     return light + drawLed(ledOffset, 0.34 * LED_PITCH, mix(color, WHITE, 0.12), level);
@@ -45,9 +51,14 @@ export const POLICE_SHADER = `
   float3 drawEffect(float2 viewPoint) {
     float2 point = size.x >= size.y ? viewPoint : viewPoint.yx;
     float2 boxSize = float2(max(getHalfExtent().x, getHalfExtent().y), 1);
+    float2 halfSize = floor((boxSize - LAMP_MARGIN) / LED_PITCH) * LED_PITCH / 2;
     float2 lampOffset = float2(boxSize.x / 2, 0);
-    return drawLamp(point + lampOffset, boxSize, RED, redLevel) +
-      drawLamp(point - lampOffset, boxSize, BLUE, blueLevel);
+
+    // Each is a colour and a level. Only the far lamp's spill reaches this half of the view.
+    float4 nearLamp = point.x < 0 ? float4(RED, redLevel) : float4(BLUE, blueLevel);
+    float4 farLamp = point.x < 0 ? float4(BLUE, blueLevel) : float4(RED, redLevel);
+    return drawLamp(abs(point) - lampOffset, halfSize, nearLamp.rgb, nearLamp.a) +
+      drawSpill(getHousingDistance(abs(point) + lampOffset, halfSize), farLamp.rgb, farLamp.a);
   }
 `;
 

@@ -1,4 +1,4 @@
-import { FRAME_FUNCTIONS } from '../../../libs/effects/frames';
+import { areFramesEqual, FRAME_FUNCTIONS } from '../../../libs/effects/frames';
 
 function drawLevels(length, getLevel) {
   return Array.from({ length }, (_, index) => (getLevel(index) > 0 ? '#' : '.')).join('');
@@ -34,6 +34,16 @@ test.each([0, 0.1, 0.2, 0.33])(
     expect(frames.match(/#+/g)).toHaveLength(20);
   }
 );
+
+test.each([
+  ['sos', { elapsedMs: 0 }, { elapsedMs: 190 }, true],
+  ['sos', { elapsedMs: 190 }, { elapsedMs: 200 }, false],
+  ['beatFlash', { sinceFlashMs: 1200 }, { sinceFlashMs: 5000 }, true]
+])('%s frames at %j and %j are equal: %s', (effect, first, second, expected) => {
+  const computeFrame = FRAME_FUNCTIONS[effect];
+
+  expect(areFramesEqual(computeFrame(first), computeFrame(second))).toBe(expected);
+});
 
 describe('over a minute, the candle', () => {
   const sways = Array.from(

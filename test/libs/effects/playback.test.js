@@ -35,3 +35,11 @@ test('a beat that comes sooner than the frequency allows does not flash', () => 
 test('every beat flashes when the frequency allows it', () => {
   expect(getFlashTimes([0, 200, 400, 600, 800], 5)).toEqual([0, 200, 400, 600, 800]);
 });
+
+test('a beat that comes just too soon flashes as soon as the frequency allows', () => {
+  expect(getFlashTimes([0, 320, 700], 3)).toEqual([0, 340, 700]);
+});
+
+test('a beat flashes once at the highest frequency', () => {
+  expect(getFlashTimes([0, 200], 20)).toEqual([0, 200]);
+});
