@@ -7,13 +7,23 @@ import { applyOpacity } from '../../libs/color/colors';
 import { hasNextPoint } from '../../libs/scoring/labels';
 import { getTeam } from '../../libs/scoring/teams';
 import { describeNextPoint } from '../../libs/scoring/text/statusText';
-import { fitTextSize } from '../../libs/scoring/text/textSize';
+import { fitTextSize, measureTextEm } from '../../libs/scoring/text/textSize';
 import Icon from '../common/Icon';
 import BoardText from './BoardText';
 
 const HEIGHT = 44;
 const ICON_SIZE = 22;
 const TEXT_SIZE = 18;
+const WRAPPED_TEXT_SIZE = 15;
+/** How many strip widths of text fit in two lines that break at a space. */
+const WRAPPED_WIDTH_RATIO = 1.5;
+
+/** Returns the size at which `text` fits in one line, or in two if that is larger. */
+function fitStatusSize(text, width, scale) {
+  const textEm = measureTextEm(text);
+  const wrappedSize = fitTextSize(textEm, width * WRAPPED_WIDTH_RATIO);
+  return Math.max(fitTextSize(textEm, width), Math.min(WRAPPED_TEXT_SIZE * scale, wrappedSize));
+}
 
 function getColors(match, { team, isChangeOfEnds }) {
   if (isChangeOfEnds) return { color: COLORS.panel, backgroundColor: INDICATOR_COLOR };
@@ -31,6 +41,8 @@ export default function PointStatus({ match, scale }) {
 
   const status = describeNextPoint(t, match);
   const { color, backgroundColor } = getColors(match, status);
+  const iconWidth = status.isChangeOfEnds ? ICON_SIZE * scale : 0;
+  const textWidth = (size?.width ?? Infinity) - 2 * SPACING.sm - iconWidth;
   return (
     <View onLayout={handleLayout} style={[styles.strip, { height, backgroundColor }]}>
       {status.isChangeOfEnds && (
@@ -39,7 +51,7 @@ export default function PointStatus({ match, scale }) {
       <BoardText
         aria-live="polite"
         size={TEXT_SIZE * scale}
-        maxSize={fitTextSize(status.text.length, size?.width ?? Infinity)}
+        maxSize={fitStatusSize(status.text, textWidth, scale)}
         color={color}
         numberOfLines={2}
         style={styles.text}

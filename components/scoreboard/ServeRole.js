@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { INDICATOR_COLOR, SPORTS } from '../../constants/sports';
 import { COLORS, SPACING } from '../../constants/theme';
 import { describeServeRole } from '../../libs/scoring/text/statusText';
-import { fitTextSize } from '../../libs/scoring/text/textSize';
+import { fitTextSize, measureTextEm } from '../../libs/scoring/text/textSize';
 import Icon from '../common/Icon';
 import BoardText from './BoardText';
 
@@ -16,7 +16,7 @@ export default function ServeRole({ match, team, width, scale }) {
   const { t } = useTranslation();
   const isServing = match.serving === team;
   const text = describeServeRole(t, match, team);
-  const lineLength = Math.max(...text.split('\n').map((line) => line.length));
+  const lineEm = Math.max(...text.split('\n').map(measureTextEm));
 
   return (
     <View style={[styles.row, { minHeight: MIN_HEIGHT * scale }]}>
@@ -30,7 +30,7 @@ export default function ServeRole({ match, team, width, scale }) {
       <BoardText
         variant={isServing ? 'bodyStrong' : 'body'}
         size={TEXT_SIZE * scale}
-        maxSize={fitTextSize(lineLength, width - ICON_SIZE * scale)}
+        maxSize={fitTextSize(lineEm, width - ICON_SIZE * scale - SPACING.xs)}
         color={isServing ? COLORS.text : COLORS.secondaryText}
         numberOfLines={4}
       >

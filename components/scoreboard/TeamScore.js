@@ -5,7 +5,7 @@ import useMeasuredSize from '../../hooks/useMeasuredSize';
 import { hasNextPoint } from '../../libs/scoring/labels';
 import { countPointDigits, formatPoints } from '../../libs/scoring/scoreboard';
 import { getTeam } from '../../libs/scoring/teams';
-import { countNameCharacters, fitTextSize } from '../../libs/scoring/text/textSize';
+import { fitTextSize, measureNamesEm, measureTextEm } from '../../libs/scoring/text/textSize';
 import { measureSegmentText } from '../../libs/text/segmentText';
 import FittedDigits from '../common/FittedDigits';
 import BoardText from './BoardText';
@@ -30,14 +30,14 @@ function shouldLayOutHorizontally(match, { width, height }, scale) {
 function computeLayout(match, { width, height }, scale) {
   if (shouldLayOutHorizontally(match, { width, height }, scale)) {
     const captionWidth = width * SIDE_CAPTION_WIDTH_RATIO;
-    const maxNameSize = fitTextSize(countNameCharacters(match), captionWidth);
+    const maxNameSize = fitTextSize(measureNamesEm(match), captionWidth);
     return { isHorizontal: true, captionWidth, maxNameSize };
   }
-  const nameLength = Math.max(match.teamA.name.length, match.teamB.name.length);
+  const nameEm = Math.max(measureTextEm(match.teamA.name), measureTextEm(match.teamB.name));
   return {
     isHorizontal: false,
     captionWidth: width,
-    maxNameSize: fitTextSize(nameLength, width),
+    maxNameSize: fitTextSize(nameEm, width),
     maxDigitsHeight: width * MAX_DIGITS_HEIGHT_RATIO
   };
 }
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { justifyContent: 'center', gap: SPACING.xs },
   row: { flexDirection: 'row' },
-  sideCaption: { justifyContent: 'center' },
-  topCaption: { alignItems: 'center' },
+  sideCaption: { justifyContent: 'center', gap: 2 },
+  topCaption: { alignItems: 'center', gap: 2 },
   centeredText: { textAlign: 'center' }
 });

@@ -3,7 +3,7 @@ import { TEAMS } from '../../constants/sports';
 import { measureSegmentText } from '../text/segmentText';
 import { getSetTableRow, hasPeriods } from './scoreboard';
 import { isPlayedInSets } from './setRules';
-import { countNameCharacters, fitTextSize, measureTextWidth, MIN_TEXT_SIZE } from './text/textSize';
+import { fitTextSize, measureNamesEm, MIN_TEXT_SIZE } from './text/textSize';
 
 export const NAME_SIZE = 16;
 const MAX_DIGIT_SIZE = 24;
@@ -63,9 +63,9 @@ export function layoutScoreTable(match, width, scale) {
   const digitCount = columns.reduce((sum, column) => sum + column.digitCount, 0);
   const minColumnsEm = digitCount * measureSegmentText('0') + gapCount * minGapEm + lastGapEm;
 
-  const characterCount = countNameCharacters(match);
+  const nameEm = measureNamesEm(match);
   const contentWidth = width - NAME_DECORATION_WIDTH * scale;
-  const measureName = (size) => Math.max(MIN_NAME_WIDTH, measureTextWidth(characterCount, size));
+  const measureName = (size) => Math.max(MIN_NAME_WIDTH, nameEm * size);
   const minNameWidth = Math.min(measureName(MIN_TEXT_SIZE), width * MAX_NAME_WIDTH_RATIO);
   const digitSize = Math.floor(
     Math.min(MAX_DIGIT_SIZE * scale, (contentWidth - minNameWidth) / minColumnsEm)
@@ -80,6 +80,6 @@ export function layoutScoreTable(match, width, scale) {
       gap: digitSize * (index < gapCount ? minGapEm + extraGapEm : lastGapEm)
     })),
     digitSize,
-    maxNameSize: fitTextSize(characterCount, freeWidth - gapCount * extraGapEm * digitSize)
+    maxNameSize: fitTextSize(nameEm, freeWidth - gapCount * extraGapEm * digitSize)
   };
 }

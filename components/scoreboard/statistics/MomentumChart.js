@@ -15,7 +15,7 @@ function MomentumChart({ match, period }) {
   const momentum = computeMomentum(match, period);
   const paths = size && createMomentumPaths(momentum, size);
   const [upperLabel, lowerLabel] = [match.teamA, match.teamB].map(({ name, color }) => (
-    <AppText key={name} variant="caption" color={color} numberOfLines={1}>
+    <AppText key={name} variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
       {t('scoreboard.statistics.ahead', { name })}
     </AppText>
   ));
