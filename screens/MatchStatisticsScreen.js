@@ -5,14 +5,16 @@ import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import ScoreTable from '../components/scoreboard/ScoreTable';
 import MatchReport from '../components/scoreboard/statistics/MatchReport';
+import useBoardScale from '../hooks/scoreboard/useBoardScale';
 import { useMatchStore } from '../stores/matchStore';
 
 export default function MatchStatisticsScreen() {
   const { t } = useTranslation();
   const match = useMatchStore((state) => state.match);
+  const scale = useBoardScale();
   const table = (
     <PanelFrame>
-      <ScoreTable match={match} />
+      <ScoreTable match={match} scale={scale} />
     </PanelFrame>
   );
 

@@ -2,8 +2,11 @@ import { clearHistory } from '../../libs/scoring/match';
 import { openScoreboard, resumeMatch } from '../../test/e2e/support/scoreboard';
 import {
   applyAt,
+  AWAY,
   createTestMatch,
   expandGames,
+  HOME,
+  ONE_SET_ALL,
   playPoints,
   SIX_ALL
 } from '../../test/libs/scoring/matchBuilders';
@@ -22,6 +25,11 @@ const LONG_NAMES = {
 const TIEBREAK_SET_TO_A = SIX_ALL + 'AB'.repeat(10) + 'AA';
 const TIEBREAK_SET_TO_B = SIX_ALL + 'AB'.repeat(5) + 'BB';
 const FOUR_ALL = expandGames('AB'.repeat(4));
+const DOUBLES = createTestMatch('tennis', {
+  teamA: { ...HOME, players: ['', ''] },
+  teamB: { ...AWAY, players: ['', ''] },
+  format: { noAd: true, finalSet: 'matchTiebreak' }
+});
 
 const LIVE_MATCHES = {
   tennis: playPoints(
@@ -31,6 +39,8 @@ const LIVE_MATCHES = {
     (TIEBREAK_SET_TO_A + TIEBREAK_SET_TO_B).repeat(2) + SIX_ALL.repeat(2) + 'AAAA' + 'ABABABA',
     createTestMatch('tennis', { ...LONG_NAMES, format: { setsToWin: 3, finalSet: 'advantage' } })
   ),
+  'tennis-deciding-point': playPoints(expandGames('BAAAAA') + 'AAABBB', DOUBLES),
+  'tennis-match-tiebreak': playPoints(ONE_SET_ALL + 'ABABABAAAAAA', DOUBLES),
   basketball: applyAt(playPeriods(createTestMatch('basketball'), 2, 46), 0, 'setClock', {
     value: 444_000
   }),
