@@ -53,7 +53,7 @@ export default function PointStatus({ match, scale }) {
         size={TEXT_SIZE * scale}
         maxSize={fitStatusSize(status.text, textWidth, scale)}
         color={color}
-        numberOfLines={2}
+        numberOfLines={3}
         style={styles.text}
       >
         {status.text}

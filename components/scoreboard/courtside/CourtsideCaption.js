@@ -6,11 +6,12 @@ import BoardText from '../BoardText';
 const CAPTION_SIZE = 14;
 
 export default function CourtsideCaption(textProps) {
-  const scale = useBoardScale();
+  const size = CAPTION_SIZE * useBoardScale();
   return (
     <BoardText
       variant="sectionLabel"
-      size={CAPTION_SIZE * scale}
+      size={size}
+      maxSize={size}
       color={COLORS.secondaryText}
       style={styles.caption}
       {...textProps}

@@ -16,20 +16,19 @@ const MAX_WIDTH = 240;
 export default function CourtsideClock({ match, controls }) {
   const scale = useBoardScale();
   const { counters } = SPORTS[match.sport];
-  const hasCounters = counters.length > 0;
 
   return (
-    <View
-      style={[styles.column, hasCounters && styles.fullHeight, { maxWidth: MAX_WIDTH * scale }]}
-    >
-      <View style={styles.row}>
-        <ClockPeriod match={match} size={PERIOD_SIZE * scale} />
-        <ClockButton match={match} controls={controls} />
+    <View style={[styles.column, { maxWidth: MAX_WIDTH * scale }]}>
+      <View style={styles.clock}>
+        <View style={styles.row}>
+          <ClockPeriod match={match} size={PERIOD_SIZE * scale} />
+          <ClockButton match={match} controls={controls} />
+        </View>
+        <View style={{ height: CLOCK_HEIGHT * scale }}>
+          <ClockDigits match={match} />
+        </View>
       </View>
-      <View style={{ height: CLOCK_HEIGHT * scale }}>
-        <ClockDigits match={match} />
-      </View>
-      {hasCounters && (
+      {counters.length > 0 && (
         <Grid columnCount={counters.length} gap={SPACING.md}>
           {counters.map((counter) => (
             <CounterTally key={counter} match={match} counter={counter} controls={controls} />
@@ -41,9 +40,8 @@ export default function CourtsideClock({ match, controls }) {
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', gap: SPACING.sm, width: '100%' },
-  // Aligns the counters with the score buttons on either side.
-  fullHeight: { flexGrow: 1, justifyContent: 'space-between' },
+  column: { flexGrow: 1, alignSelf: 'center', gap: SPACING.sm, width: '100%' },
+  clock: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
