@@ -4,6 +4,7 @@ export const EXPORT_WIDTHS = [480, 720, 1080];
 export const FRAME_RATES = [10, 15, 24, 30];
 export const MIN_DURATION_S = 1;
 export const MAX_DURATION_S = 30;
+export const WATERMARK_COLORS = { plate: [38, 41, 50], text: [244, 245, 247] };
 
 /** The options that are fixed without Pro. */
 export const FREE_EXPORT_OPTIONS = { format: 'gif', width: 480, watermark: true };

@@ -1,3 +1,4 @@
+import { GRADIENT_STOPS } from '../../../constants/gradients';
 import { DOT_STYLES } from '../../../constants/sign';
 import { encodeGif } from '../../../libs/export/gif';
 import { renderVideoFrames } from '../../../libs/export/video';
@@ -19,6 +20,12 @@ function computeMeanDifference(first, second) {
   return (
     first.reduce((sum, value, index) => sum + Math.abs(value - second[index]), 0) / first.length
   );
+}
+
+/** Returns the RGBA pixels at the end of the GIF and at the end of the video. */
+function renderLastPictures(options) {
+  const gif = exportAndDecode(options);
+  return [gif.renderPicture(gif.images.length - 1), [...renderVideoFrames(options)].at(-1).bytes];
 }
 
 describe.each([
@@ -105,13 +112,25 @@ describe('pictures', () => {
     ['a light background', { bgColor: '#FFFFFF' }],
     ['several lines', { lines: ['GO', 'TEAM'] }]
   ])('%s differs from the full-colour video frame by under 2 levels on average', (_name, sign) => {
-    const options = createOptions({ sign });
-    const gif = exportAndDecode(options);
+    const [picture, videoFrame] = renderLastPictures(createOptions({ sign }));
 
-    const lastVideoFrame = [...renderVideoFrames(options)].at(-1).bytes;
-
-    expect(computeMeanDifference(gif.renderPicture(9), lastVideoFrame)).toBeLessThan(2);
+    expect(computeMeanDifference(picture, videoFrame)).toBeLessThan(2);
   });
+
+  test.each(Object.keys(GRADIENT_STOPS))(
+    'keeps the colour of every dot of the %s gradient on mid-grey',
+    (gradient) => {
+      const sign = { lines: ['HHHHHHHH'], colorMode: 'gradient', gradient, bgColor: '#777777' };
+      const options = createOptions({ sign });
+      const [picture, videoFrame] = renderLastPictures(options).map((rgba) =>
+        readCellCenters(rgba, options).flat(2)
+      );
+
+      const differences = picture.map((level, index) => Math.abs(level - videoFrame[index]));
+
+      expect(Math.max(...differences)).toBeLessThan(40);
+    }
+  );
 
   test('keeps the exact colours of the sign', () => {
     const sign = { ...SLOW_LETTER, dotStyle: 'pixel', color: '#34E065', bgColor: '#101840' };
