@@ -1,12 +1,21 @@
-import { createLruCache } from '../marquee/lruCache';
 import { SKIPPED_CELL } from './cellStates';
 
 const TILE_CACHE_BYTES = 4 * 2 ** 20;
 /** The approximate size of a typed array view. */
 const VIEW_BYTES = 100;
 
-function createTileCache(tileBytes) {
-  return createLruCache(Math.ceil(TILE_CACHE_BYTES / tileBytes));
+/** Empties a full `cache`: tracking the order of use would take longer than painting a tile. */
+function storeTile(cache, key, tile, tileBytes) {
+  if (cache.size * tileBytes > TILE_CACHE_BYTES) cache.clear();
+  cache.set(key, tile);
+  return tile;
+}
+
+function mapTones(tones, palette) {
+  const pixelCount = tones.length;
+  const pixels = new palette.constructor(pixelCount);
+  for (let index = 0; index < pixelCount; index++) pixels[index] = palette[tones[index]];
+  return pixels;
 }
 
 /**
@@ -18,18 +27,19 @@ function createTileCache(tileBytes) {
 export function createCellPainter(geometry, shadeCell, columnPalettes) {
   const { cellSize, columnCount } = geometry;
   const PixelArray = columnPalettes[0].constructor;
-  const tileRowBytes = cellSize * PixelArray.BYTES_PER_ELEMENT + VIEW_BYTES;
-  const toneTiles = createTileCache(cellSize * cellSize + VIEW_BYTES);
-  const pixelTiles = createTileCache(cellSize * tileRowBytes);
+  const pixelCount = cellSize * cellSize;
+  const toneTileBytes = pixelCount + VIEW_BYTES;
+  const pixelTileBytes = pixelCount * PixelArray.BYTES_PER_ELEMENT + cellSize * VIEW_BYTES;
+  const toneTiles = new Map();
+  const pixelTiles = new Map();
   // Columns of the same colour share their tiles.
   const paletteTexts = columnPalettes.map(String);
   const paletteIds = paletteTexts.map((text) => paletteTexts.indexOf(text));
 
   function createTileRows(state, palette) {
-    const tones = toneTiles.getOrCreate(state, () => shadeCell(state));
-    const pixelCount = tones.length;
-    const tile = new PixelArray(pixelCount);
-    for (let index = 0; index < pixelCount; index++) tile[index] = palette[tones[index]];
+    const tones =
+      toneTiles.get(state) ?? storeTile(toneTiles, state, shadeCell(state), toneTileBytes);
+    const tile = mapTones(tones, palette);
     const rows = [];
     for (let start = 0; start < pixelCount; start += cellSize) {
       rows.push(tile.subarray(start, start + cellSize));
@@ -37,17 +47,23 @@ export function createCellPainter(geometry, shadeCell, columnPalettes) {
     return rows;
   }
 
+  function getTileRows(state, column) {
+    const key = state * columnCount + paletteIds[column];
+    return (
+      pixelTiles.get(key) ??
+      storeTile(pixelTiles, key, createTileRows(state, columnPalettes[column]), pixelTileBytes)
+    );
+  }
+
   return function paintCells({ pixels, left, top, width }, cells, firstRow) {
-    cells.forEach((state, index) => {
-      if (state === SKIPPED_CELL) return;
-      const column = index % columnCount;
-      const row = firstRow + Math.floor(index / columnCount);
-      const tileRows = pixelTiles.getOrCreate(state * columnCount + paletteIds[column], () =>
-        createTileRows(state, columnPalettes[column])
-      );
-      const cellLeft = geometry.left + column * cellSize - left;
-      const cellTop = geometry.top + row * cellSize - top;
-      for (let y = 0; y < cellSize; y++) pixels.set(tileRows[y], (cellTop + y) * width + cellLeft);
-    });
+    for (let row = firstRow, index = 0; index < cells.length; row++) {
+      const rowOffset = (geometry.top + row * cellSize - top) * width + geometry.left - left;
+      for (let column = 0; column < columnCount; column++, index++) {
+        if (cells[index] === SKIPPED_CELL) continue;
+        const tileRows = getTileRows(cells[index], column);
+        const cellOffset = rowOffset + column * cellSize;
+        for (let y = 0; y < cellSize; y++) pixels.set(tileRows[y], cellOffset + y * width);
+      }
+    }
   };
 }

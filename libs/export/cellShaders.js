@@ -4,7 +4,9 @@ import { INTENSITY_RESOLUTION } from './tones';
 
 const FULL_SPILL = 0.85;
 const UNLIT_SPILL_LOSS = 0.5;
-/** Rounding thresholds of the two squares of a checkerboard. */
+/** Within a stroke, two of the four dots around a corner are lit. */
+const TYPICAL_SPILL = 0.5;
+/** One rounding threshold per pixel row. A pattern along the row would break up LZW's runs. */
 const DITHER_THRESHOLDS = [0.25, 0.75];
 
 /** A smoothstep, for each spill from 0 to 255. */
@@ -13,23 +15,24 @@ const SPILL_CURVE = Array.from({ length: 256 }, (_, spill) => {
   return position * position * (3 - 2 * position);
 });
 
-function listThresholds(size, isDithered) {
-  if (!isDithered) return new Array(size * size).fill(0.5);
-  return Array.from({ length: size * size }, (_, index) => {
-    const [x, y] = [index % size, Math.floor(index / size)];
-    return DITHER_THRESHOLDS[(x + y) % 2];
-  });
+function getRoundingThreshold(y, isDithered) {
+  return isDithered ? DITHER_THRESHOLDS[y % DITHER_THRESHOLDS.length] : 0.5;
 }
 
 function scaleOpacities(opacityMap, factor) {
   return Array.from(opacityMap, (opacity) => (factor * opacity) / 255);
 }
 
+/** Returns, for each pixel row of a cell, the x of the pixels whose index `isIncluded`. */
+function listColumnsByRow(size, isIncluded) {
+  const coordinates = Array.from({ length: size }, (_, index) => index);
+  return coordinates.map((y) => coordinates.filter((x) => isIncluded(y * size + x)));
+}
+
 /** Composites the unlit dot, spill, bloom and lit dot as the on-screen panel's shader does. */
 export function createPanelShader({ sprite, colors }, toneScale, isDithered) {
   const { rampStarts, glowStepCount, stepPositions } = toneScale;
   const { size } = sprite;
-  const thresholds = listThresholds(size, isDithered);
   const coverage = scaleOpacities(sprite.coverage, 1);
   const bloom = scaleOpacities(sprite.bloom, colors.glow);
   const core = scaleOpacities(sprite.core, colors.glow);
@@ -39,31 +42,51 @@ export function createPanelShader({ sprite, colors }, toneScale, isDithered) {
   const glowRampStarts = coverage.map(
     (opacity) => rampStarts[Math.round(opacity * (rampStarts.length - 1))]
   );
+  const allColumns = listColumnsByRow(size, () => true);
+  const uncoveredColumns = listColumnsByRow(size, (index) => coverage[index] < 1);
+  const dotsByBrightness = new Map();
 
-  return (state) => {
-    const [brightness, topLeft, topRight, bottomLeft, bottomRight] = unpackCellState(state);
-    const tones = new Uint8Array(size * size);
-    for (let y = 0, index = 0; y < size; y++) {
+  function shadePixels(tones, columnsByRow, fields) {
+    const [brightness, topLeft, bottomLeft, topRight, bottomRight] = fields;
+    for (let y = 0; y < size; y++) {
       const leftSpill = 255 * (topLeft + ((bottomLeft - topLeft) * (y + 0.5)) / size);
       const rightSpill = 255 * (topRight + ((bottomRight - topRight) * (y + 0.5)) / size);
       const spillSlope = (rightSpill - leftSpill) / size;
-      for (let x = 0; x < size; x++, index++) {
+      const threshold = getRoundingThreshold(y, isDithered);
+      const columns = columnsByRow[y];
+      for (let position = 0; position < columns.length; position++) {
+        const x = columns[position];
+        const index = y * size + x;
         const spill = spillOpacity[index] * SPILL_CURVE[(leftSpill + spillSlope * (x + 0.5)) | 0];
         const dot = coverage[index] * brightness;
         const light = 1 - (1 - spill) * (1 - bloom[index] * brightness) * (1 - dot);
         const intensity = light + dot * core[index];
-        const step =
-          (stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + thresholds[index]) | 0;
+        const step = (stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + threshold) | 0;
         tones[index] = step <= glowStepCount ? glowRampStarts[index] + step : step;
       }
     }
     return tones;
+  }
+
+  function shadeWholeCell(fields) {
+    return shadePixels(new Uint8Array(size * size), allColumns, fields);
+  }
+
+  return (state) => {
+    const fields = unpackCellState(state);
+    const [brightness] = fields;
+    if (brightness === 0) return shadeWholeCell(fields);
+    // A lit dot hides most of the spill, so its inside is shaded once per brightness.
+    if (!dotsByBrightness.has(brightness)) {
+      const spill = TYPICAL_SPILL * brightness;
+      dotsByBrightness.set(brightness, shadeWholeCell([brightness, spill, spill, spill, spill]));
+    }
+    return shadePixels(dotsByBrightness.get(brightness).slice(), uncoveredColumns, fields);
   };
 }
 
 /** Shades the lit dot alone. Every other pixel gets the index after the last tone. */
 export function createCutoutShader({ sprite, colors }, { tones, stepPositions }, isDithered) {
-  const thresholds = listThresholds(sprite.size, isDithered);
   const core = scaleOpacities(sprite.core, colors.glow);
   // Relative to the peak, so that a dot of a few pixels does not vanish.
   const minCoverage = sprite.coverage.reduce((max, opacity) => Math.max(max, opacity)) / 2;
@@ -73,7 +96,8 @@ export function createCutoutShader({ sprite, colors }, { tones, stepPositions },
     return sprite.coverage.map((opacity, index) => {
       if (opacity < minCoverage) return tones.length;
       const intensity = brightness * (1 + core[index]);
-      return stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + thresholds[index];
+      const threshold = getRoundingThreshold(Math.floor(index / sprite.size), isDithered);
+      return stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + threshold;
     });
   };
 }

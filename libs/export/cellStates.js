@@ -1,5 +1,5 @@
 // A cell state is one integer that determines a cell's pixels, apart from its column's colour: the
-// dot's brightness, then the spill at the top-left, top-right, bottom-left and bottom-right corner.
+// dot's brightness, then the spill at the top-left, bottom-left, top-right and bottom-right corner.
 import { computeSpillMap } from '../marquee/spill';
 
 const FIELD_BITS = 6;
@@ -14,49 +14,56 @@ const SPILL_LOW_BITS = 0b11111;
 /** Stands for a cell that is not drawn. */
 export const SKIPPED_CELL = -1;
 
-function packBrightness(brightness) {
-  return (brightness | BRIGHTNESS_LOW_BITS) >> DROPPED_BITS;
-}
+/** A cell state's first field, for each brightness. */
+const BRIGHTNESS_FIELDS = Array.from({ length: 256 }, (_, brightness) =>
+  brightness === 0 ? 0 : (brightness | BRIGHTNESS_LOW_BITS) >> DROPPED_BITS
+);
 
 /** The spill follows the mean brightness: per-dot blinking would make every cell state unique. */
 function equalizeBrightness(frame) {
-  const litDots = frame.filter(Boolean);
-  const mean = litDots.reduce((sum, brightness) => sum + brightness, 0) / litDots.length;
-  return frame.map((brightness) => (brightness === 0 ? 0 : mean | SPILL_LOW_BITS));
-}
-
-/** Returns the state of each cell of `frame`, row-major. */
-function computeCellStates(frame, { columnCount, rowCount }) {
-  const spillMap = computeSpillMap(equalizeBrightness(frame), { columnCount, rowCount });
-  return new Int32Array(frame).map((brightness, index) => {
-    const topLeft = index + Math.floor(index / columnCount);
-    const bottomLeft = topLeft + columnCount + 1;
-    return (
-      (brightness === 0 ? 0 : packBrightness(brightness)) |
-      ((spillMap[topLeft] >> DROPPED_BITS) << FIELD_BITS) |
-      ((spillMap[topLeft + 1] >> DROPPED_BITS) << (2 * FIELD_BITS)) |
-      ((spillMap[bottomLeft] >> DROPPED_BITS) << (3 * FIELD_BITS)) |
-      ((spillMap[bottomLeft + 1] >> DROPPED_BITS) << (4 * FIELD_BITS))
-    );
-  });
+  const dotCount = frame.length;
+  const litIndices = [];
+  for (let index = 0; index < dotCount; index++) {
+    if (frame[index] !== 0) litIndices.push(index);
+  }
+  const mean = litIndices.reduce((sum, index) => sum + frame[index], 0) / litIndices.length;
+  const equalizedFrame = new Uint8Array(dotCount);
+  litIndices.forEach((index) => (equalizedFrame[index] = mean | SPILL_LOW_BITS));
+  return equalizedFrame;
 }
 
 /** Returns the states of the lit cells of `frame`, without spill. The others are skipped. */
 export function computeLitCellStates(frame) {
   return new Int32Array(frame).map((brightness) =>
-    brightness === 0 ? SKIPPED_CELL : packBrightness(brightness)
+    brightness === 0 ? SKIPPED_CELL : BRIGHTNESS_FIELDS[brightness]
   );
 }
 
 /** Returns a function from each frame in turn to its cell states, skipping unchanged cells. */
-export function createChangeTracker(grid) {
-  let previousStates = [];
+export function createChangeTracker({ columnCount, rowCount }) {
+  const states = new Int32Array(columnCount * rowCount).fill(SKIPPED_CELL);
+  const cornersPerRow = columnCount + 1;
+
   return (frame) => {
-    const states = computeCellStates(frame, grid);
-    const changedStates = states.map((state, index) =>
-      state === previousStates[index] ? SKIPPED_CELL : state
-    );
-    previousStates = states;
+    const spillMap = computeSpillMap(equalizeBrightness(frame), { columnCount, rowCount });
+    const packSide = (topCorner) =>
+      (spillMap[topCorner] >> DROPPED_BITS) |
+      ((spillMap[topCorner + cornersPerRow] >> DROPPED_BITS) << FIELD_BITS);
+
+    const changedStates = new Int32Array(states.length).fill(SKIPPED_CELL);
+    for (let row = 0, index = 0; row < rowCount; row++) {
+      let leftSide = packSide(index + row);
+      for (let column = 0; column < columnCount; column++, index++) {
+        const rightSide = packSide(index + row + 1);
+        const spill = leftSide | (rightSide << (2 * FIELD_BITS));
+        const state = BRIGHTNESS_FIELDS[frame[index]] | (spill << FIELD_BITS);
+        if (state !== states[index]) {
+          states[index] = state;
+          changedStates[index] = state;
+        }
+        leftSide = rightSide;
+      }
+    }
     return changedStates;
   };
 }

@@ -1,17 +1,11 @@
 import { createLruCache } from '../marquee/lruCache';
-import {
-  compressStrip,
-  createImageDataEncoder,
-  encodeFileHeader,
-  encodeFileTrailer,
-  encodeImageHeader
-} from './gifBlocks';
+import { encodeFileHeader, encodeFileTrailer, encodeImageHeader, encodeStrip } from './gifBlocks';
 import { TRANSPARENT_INDEX } from './gifPalette';
 import { createGifRenderer, getStripKey } from './gifRenderer';
 import { createScene } from './scene';
 import { iterateFrameRuns } from './timeline';
 
-const MAX_CACHED_STRIP_COUNT = 600;
+const MAX_CACHED_STRIP_COUNT = 400;
 /** GIF89a disposal methods: what a viewer does with an image before it draws the next one. */
 const DISPOSAL = { keep: 1, clear: 2 };
 
@@ -27,7 +21,7 @@ function computeDelayMs({ startIndex, endIndex }, fps) {
 export function* encodeGif(options) {
   const scene = createScene(options);
   const { palette, planImage, renderStrip } = createGifRenderer(scene, options);
-  const segments = createLruCache(MAX_CACHED_STRIP_COUNT);
+  const encodedStrips = createLruCache(MAX_CACHED_STRIP_COUNT);
 
   function* encodeImage(run) {
     const isFirst = run.startIndex === 0;
@@ -42,17 +36,15 @@ export function* encodeGif(options) {
       dispose: options.transparent ? DISPOSAL.clear : DISPOSAL.keep
     });
 
-    const encodeData = createImageDataEncoder();
     for (const strip of strips) {
-      const segment = segments.getOrCreate(getStripKey(strip), () =>
-        compressStrip(renderStrip(strip), strip)
+      yield encodedStrips.getOrCreate(getStripKey(strip), () =>
+        encodeStrip(renderStrip(strip), strip.isLast)
       );
-      yield encodeData(segment, strip === strips.at(-1));
     }
   }
 
   yield { bytes: encodeFileHeader(), progress: 0 };
-  for (const run of iterateFrameRuns(options, scene.geometry)) {
+  for (const run of iterateFrameRuns(scene.layout, options)) {
     for (const bytes of encodeImage(run)) yield { bytes, progress: run.progress };
   }
   yield { bytes: encodeFileTrailer(), progress: 1 };

@@ -1,5 +1,5 @@
 import { GIFEncoder } from 'gifenc';
-import { createSegmentJoiner, readSegment } from './lzwSegments';
+import { replaceEndCode, TAIL_PIXEL_COUNT } from './lzwStream';
 
 const MAX_BLOCK_LENGTH = 255;
 const BLOCK_TERMINATOR = 0;
@@ -12,44 +12,53 @@ const PLACEHOLDER_PIXELS = new Uint8Array(1);
 /** A block length, three 9-bit codes and the terminator. */
 const PLACEHOLDER_BLOCKS_LENGTH = 1 + 4 + 1;
 
-/** Returns what `write` puts into a gifenc encoder in manual mode. */
+/** In manual mode it holds no state besides its buffers, so all calls share it. */
+const encoder = GIFEncoder({ auto: false });
+
+/** Returns a copy of what `write` puts into `encoder`. */
 function captureBytes(write) {
-  const encoder = GIFEncoder({ auto: false });
-  write(encoder);
+  encoder.reset();
+  write();
   return encoder.bytes();
 }
 
-/** Returns the contents of length-prefixed `blocks` as 16-bit words. */
+/** Returns the contents of length-prefixed `blocks`. */
 function joinBlocks(blocks) {
-  const data = new Uint8Array(blocks.length);
+  const stream = new Uint8Array(blocks.length);
   let length = 0;
   for (let offset = 0; blocks[offset] !== BLOCK_TERMINATOR; offset += 1 + blocks[offset]) {
-    data.set(blocks.subarray(offset + 1, offset + 1 + blocks[offset]), length);
+    stream.set(blocks.subarray(offset + 1, offset + 1 + blocks[offset]), length);
     length += blocks[offset];
   }
-  return new Uint16Array(data.buffer, 0, Math.ceil(length / 2));
+  return stream.subarray(0, length);
 }
 
-function splitIntoBlocks(data, isTerminated) {
-  const blockCount = Math.ceil(data.length / MAX_BLOCK_LENGTH);
-  const blocks = new Uint8Array(data.length + blockCount + (isTerminated ? 1 : 0));
+/** Returns `stream` as length-prefixed blocks without a terminator. */
+function splitIntoBlocks(stream) {
+  const blockCount = Math.ceil(stream.length / MAX_BLOCK_LENGTH);
+  const blocks = new Uint8Array(stream.length + blockCount);
   for (let index = 0; index < blockCount; index++) {
-    const block = data.subarray(index * MAX_BLOCK_LENGTH, (index + 1) * MAX_BLOCK_LENGTH);
+    const block = stream.subarray(index * MAX_BLOCK_LENGTH, (index + 1) * MAX_BLOCK_LENGTH);
     const offset = index * (1 + MAX_BLOCK_LENGTH);
     blocks[offset] = block.length;
     blocks.set(block, offset + 1);
   }
-  if (isTerminated) blocks[blocks.length - 1] = BLOCK_TERMINATOR;
   return blocks;
 }
 
+/** Returns gifenc's data blocks for the palette indices `pixels`, with their terminator. */
+function compressPixels(pixels) {
+  const bytes = captureBytes(() => encoder.writeFrame(pixels, pixels.length, 1));
+  return bytes.slice(FIRST_BLOCK_OFFSET);
+}
+
 export function encodeFileHeader() {
-  return captureBytes((encoder) => encoder.writeHeader());
+  return captureBytes(() => encoder.writeHeader());
 }
 
 /** Returns all that precedes an image's data. `frameOptions` go to gifenc's `writeFrame`. */
 export function encodeImageHeader({ left, top, width, height }, frameOptions) {
-  const header = captureBytes((encoder) =>
+  const header = captureBytes(() =>
     encoder.writeFrame(PLACEHOLDER_PIXELS, width, height, frameOptions)
   ).slice(0, -PLACEHOLDER_BLOCKS_LENGTH);
   // gifenc has no option for an image's position, and writes it as (0, 0).
@@ -59,18 +68,16 @@ export function encodeImageHeader({ left, top, width, height }, frameOptions) {
   return header;
 }
 
-/** Compresses the palette indices `pixels` of one strip into an LZW segment. */
-export function compressStrip(pixels, { width, height }) {
-  const bytes = captureBytes((encoder) => encoder.writeFrame(pixels, width, height));
-  return readSegment(joinBlocks(bytes.subarray(FIRST_BLOCK_OFFSET)));
-}
-
-/** Returns a function from each segment of one image in turn to the image's next data blocks. */
-export function createImageDataEncoder() {
-  const appendSegment = createSegmentJoiner();
-  return (segment, isLast) => splitIntoBlocks(appendSegment(segment, isLast), isLast);
+/**
+ * Returns the data blocks for the palette indices `pixels` of one strip of an image. Unless the
+ * strip `isLast`, it must have more than TAIL_PIXEL_COUNT pixels.
+ */
+export function encodeStrip(pixels, isLast) {
+  if (isLast) return compressPixels(pixels);
+  const stream = joinBlocks(compressPixels(pixels.subarray(0, -TAIL_PIXEL_COUNT)));
+  return splitIntoBlocks(replaceEndCode(stream, pixels.subarray(-TAIL_PIXEL_COUNT)));
 }
 
 export function encodeFileTrailer() {
-  return captureBytes((encoder) => encoder.finish());
+  return captureBytes(() => encoder.finish());
 }

@@ -1,3 +1,4 @@
+import { isVerticalDirection } from '../marquee/motion';
 import { copyPixels, intersectBounds, uniteBounds } from './bounds';
 import { createCellPainter } from './cellPainter';
 import { createCutoutShader, createPanelShader } from './cellShaders';
@@ -10,7 +11,8 @@ import { createWatermark } from './watermark';
 
 /** Turns the frames of `scene` into strips of indices into one `palette`. */
 export function createGifRenderer(scene, { sign, transparent, watermark: hasWatermark }) {
-  const { geometry } = scene;
+  const { geometry, layout } = scene;
+  const isScrollingVertically = isVerticalDirection(layout.direction);
   const { stepCounts, isDithered } = selectShading(sign, geometry.cellSize);
   const toneScale = createToneScale(scene, stepCounts);
   const { palette, columnPalettes } = createGifPalette(scene, toneScale.tones);
@@ -31,7 +33,7 @@ export function createGifRenderer(scene, { sign, transparent, watermark: hasWate
   function planImage(frame, isFirst) {
     const cells = selectCells(frame);
     const bounds = findImageBounds(cells, isFirst);
-    const strips = splitIntoStrips(bounds, cells, geometry).map((strip) => ({
+    const strips = splitIntoStrips(bounds, cells, geometry, isScrollingVertically).map((strip) => ({
       ...strip,
       fillIndex: isFirst && !transparent ? BACKGROUND_INDEX : TRANSPARENT_INDEX,
       watermarkBounds: watermark && intersectBounds(strip, watermark)
@@ -51,15 +53,8 @@ export function createGifRenderer(scene, { sign, transparent, watermark: hasWate
 }
 
 /** Strips with the same key have the same pixels, at any height in any frame. */
-export function getStripKey({
-  left,
-  top,
-  width,
-  height,
-  rowOffset,
-  fillIndex,
-  watermarkBounds,
-  cells
-}) {
-  return [left, watermarkBounds && top, width, height, rowOffset, fillIndex, cells].join(' ');
+export function getStripKey(strip) {
+  const { left, width, height, isLast, rowOffset, fillIndex, cells } = strip;
+  const top = strip.watermarkBounds ? strip.top : 'any';
+  return [left, top, width, height, isLast, rowOffset, fillIndex, cells].join(' ');
 }

@@ -1,8 +1,9 @@
 import { SKIPPED_CELL } from './cellStates';
 
 /** Enough pixels to fill an LZW dictionary, and few enough to compress within a display frame. */
-const STRIP_PIXEL_COUNT = 50000;
-const MAX_STRIP_ROW_COUNT = 9;
+const STRIP_PIXEL_COUNT = 100000;
+/** Rows that scroll vertically recur in the next frames, so thin strips come from the cache. */
+const RECURRING_STRIP_PIXEL_COUNT = 8000;
 /** A GIF image cannot be empty. */
 const MIN_BOUNDS = { left: 0, top: 0, width: 1, height: 1 };
 
@@ -31,12 +32,10 @@ export function findCellBounds(cells, { left, top, cellSize, columnCount }) {
  * of the rows that it covers, the `firstRow` of those, and that row's distance `rowOffset` from the
  * strip's top.
  */
-export function splitIntoStrips(bounds, cells, geometry) {
+export function splitIntoStrips(bounds, cells, geometry, isScrollingVertically) {
   const { cellSize, columnCount } = geometry;
-  const rowsPerStrip = Math.min(
-    MAX_STRIP_ROW_COUNT,
-    Math.ceil(STRIP_PIXEL_COUNT / (geometry.width * cellSize))
-  );
+  const pixelCount = isScrollingVertically ? RECURRING_STRIP_PIXEL_COUNT : STRIP_PIXEL_COUNT;
+  const rowsPerStrip = Math.ceil(pixelCount / (bounds.width * cellSize));
   const getRowTop = (row) => geometry.top + row * cellSize;
   const bottom = bounds.top + bounds.height;
 
@@ -50,6 +49,7 @@ export function splitIntoStrips(bounds, cells, geometry) {
       ...bounds,
       top,
       height,
+      isLast: top + height === bottom,
       firstRow,
       rowOffset: getRowTop(firstRow) - top,
       cells: cells.subarray(firstRow * columnCount, endRow * columnCount)

@@ -11,7 +11,8 @@ function findSeamlessLoopLength(stepCount, minLoopLength) {
   return loopLength;
 }
 
-function layoutSeamlessLoop({ sign, patterns, durationS }, { columnCount, rowCount }) {
+/** Lays out the sign with a gap between repeats that makes the export loop without a jump. */
+export function layoutSeamlessLoop({ sign, patterns, durationS }, { columnCount, rowCount }) {
   const { loopLength } = layoutSign(sign, { columnCount, rowCount, patterns });
   const minLoopLength = findSeamlessLoopLength(durationS * getScrollRate(sign.speed), loopLength);
   return layoutSign(sign, { columnCount, rowCount, patterns, minLoopLength });
@@ -34,8 +35,7 @@ function areFramesEqual(first, second) {
  * Yields each run of identical frames as `{ frame, startIndex, endIndex, progress }`. `endIndex` is
  * exclusive, and `progress` is the share of the export that ends with the run.
  */
-export function* iterateFrameRuns(options, geometry) {
-  const layout = layoutSeamlessLoop(options, geometry);
+export function* iterateFrameRuns(layout, options) {
   const frameCount = options.durationS * options.fps;
 
   let run = { frame: computeExportFrame(layout, options, 0), startIndex: 0 };

@@ -48,7 +48,7 @@ export function* renderVideoFrames(options) {
   const bytes = new Uint8Array(pixels.buffer);
   const frameCount = options.durationS * options.fps;
 
-  for (const { frame, startIndex, endIndex } of iterateFrameRuns(options, geometry)) {
+  for (const { frame, startIndex, endIndex } of iterateFrameRuns(scene.layout, options)) {
     const cells = findChangedCells(frame);
     for (let row = 0; row < rowCount; row++) {
       paintCells(image, cells.subarray(row * columnCount, (row + 1) * columnCount), row);
