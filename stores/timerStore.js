@@ -8,7 +8,7 @@ import {
   resumeCountdown,
   startCountdown
 } from '../libs/time/countdown';
-import { createEntry } from '../libs/time/keypadEntry';
+import { appendDigits, createEntry, deleteLastDigit, EMPTY_ENTRY } from '../libs/time/keypadEntry';
 import { recordLap, resetStopwatch, startStopwatch, stopStopwatch } from '../libs/time/stopwatch';
 import { checkpointTimer, INITIAL_TIMER, timerSchema } from '../libs/time/timerState';
 import { createStoreHook } from './storeContext';
@@ -49,6 +49,8 @@ export function createTimerStore({ repository }) {
       timer: initialTimer,
       preferences: preferencesRecord.storedValue ?? DEFAULT_PREFERENCES,
       keypadEntry: createEntry(initialTimer.countdownTotalMs),
+      /** While false, the next digit replaces `keypadEntry`. */
+      isTyping: false,
       /** Null until the system has answered a permission request. */
       isNotificationAllowed: null,
 
@@ -56,13 +58,20 @@ export function createTimerStore({ repository }) {
       setDigitColor: (segment, color) =>
         updatePreferences({ digitColors: { ...get().preferences.digitColors, [segment]: color } }),
       markExactAlarmSettingsOpened: () => updatePreferences({ hasOpenedExactAlarmSettings: true }),
-      setKeypadEntry: (keypadEntry) => set({ keypadEntry }),
       setNotificationAllowed: (isNotificationAllowed) => set({ isNotificationAllowed }),
+
+      setKeypadEntry: (keypadEntry) => set({ keypadEntry, isTyping: false }),
+      typeDigits(digits) {
+        const entry = get().isTyping ? get().keypadEntry : EMPTY_ENTRY;
+        set({ keypadEntry: appendDigits(entry, digits), isTyping: true });
+      },
+      deleteLastDigit: () =>
+        set({ keypadEntry: deleteLastDigit(get().keypadEntry), isTyping: true }),
 
       /** Throws a RangeError unless `isValidCountdownDuration(durationMs)`. */
       startCountdown(durationMs) {
         updateTimer((timer, nowMs) => startCountdown(timer, nowMs, durationMs));
-        set({ keypadEntry: createEntry(durationMs) });
+        get().setKeypadEntry(createEntry(durationMs));
       },
       pauseCountdown: () => updateTimer(pauseCountdown),
       resumeCountdown: () => updateTimer(resumeCountdown),

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { COUNTDOWN_PRESET_MINUTES } from '../../constants/clock';
@@ -6,12 +5,7 @@ import { SPACING } from '../../constants/theme';
 import useServices from '../../hooks/useServices';
 import useWindowLayout from '../../hooks/useWindowLayout';
 import { MINUTE_MS } from '../../libs/time/durations';
-import {
-  appendDigits,
-  createEntry,
-  deleteLastDigit,
-  EMPTY_ENTRY
-} from '../../libs/time/keypadEntry';
+import { createEntry } from '../../libs/time/keypadEntry';
 import { useTimerStore } from '../../stores/timerStore';
 import Grid from '../common/Grid';
 import PillButton from '../common/PillButton';
@@ -26,19 +20,13 @@ export default function CountdownKeypad() {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { height, isWide } = useWindowLayout();
-  const { keypadEntry, setKeypadEntry } = useTimerStore();
-  const [isTyping, setIsTyping] = useState(false);
+  const { setKeypadEntry, typeDigits, deleteLastDigit } = useTimerStore();
   const isCompact = !isWide && height < MIN_FULL_KEYPAD_WINDOW_HEIGHT;
   const gap = isCompact ? SPACING.xs : SPACING.sm;
 
-  function changeEntry(entry, { isTyped }) {
+  function handleKey(editEntry) {
     haptics.playSelection();
-    setKeypadEntry(entry);
-    setIsTyping(isTyped);
-  }
-
-  function typeDigits(digits) {
-    changeEntry(appendDigits(isTyping ? keypadEntry : EMPTY_ENTRY, digits), { isTyped: true });
+    editEntry();
   }
 
   return (
@@ -48,19 +36,23 @@ export default function CountdownKeypad() {
           <PillButton
             key={minutes}
             label={t('clock.countdown.preset', { minutes })}
-            onPress={() => changeEntry(createEntry(minutes * MINUTE_MS), { isTyped: false })}
+            onPress={() => handleKey(() => setKeypadEntry(createEntry(minutes * MINUTE_MS)))}
             style={styles.preset}
           />
         ))}
       </Grid>
       <Grid columnCount={isCompact ? 6 : 3} gap={gap}>
         {DIGIT_KEYS.map((digits) => (
-          <KeypadKey key={digits} label={digits} onPress={() => typeDigits(digits)} />
+          <KeypadKey
+            key={digits}
+            label={digits}
+            onPress={() => handleKey(() => typeDigits(digits))}
+          />
         ))}
         <KeypadKey
           icon="backspace-outline"
           label={t('clock.countdown.deleteDigit')}
-          onPress={() => changeEntry(deleteLastDigit(keypadEntry), { isTyped: true })}
+          onPress={() => handleKey(deleteLastDigit)}
         />
       </Grid>
     </ScrollView>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EFFECTS } from '../../constants/effects';
 import { ROUTES } from '../../constants/routes';
@@ -19,15 +20,20 @@ export default function useEffectLauncher() {
   const trackEvent = useAnalytics();
   const requestConfirmation = useConfirmation();
   const { permission, requestAccess } = useMicrophonePermission();
+  const isWarningOpen = useRef(false);
 
   async function confirmWarning(effect) {
     const { presets, hasAcceptedWarning, acceptWarning } = stores.effects.getState();
     if (hasAcceptedWarning || !isFlashingPreset(presets[effect])) return true;
+    // After a double tap, a second warning would cover the flashing effect and block its pause.
+    if (isWarningOpen.current) return false;
+    isWarningOpen.current = true;
     const isAccepted = await requestConfirmation({
       title: t('effects.warning.title'),
       message: t('effects.warning.message'),
       confirmLabel: t('effects.warning.confirm')
     });
+    isWarningOpen.current = false;
     if (isAccepted) acceptWarning();
     return isAccepted;
   }

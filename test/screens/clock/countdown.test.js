@@ -4,10 +4,12 @@ import {
   openTab,
   pressButton,
   relaunchApp,
+  resizeWindow,
   sendAppToBackground,
   suspendApp
 } from '../../support/app';
 import { getReading, launchOnSegment, pressButtons } from '../../support/clock';
+import { WINDOW_SIZES } from '../../support/device';
 
 const FINISHED_MESSAGE = 'Time’s up. Your countdown has finished.';
 const DENIED_MESSAGE = 'Notifications are off, so no alert will come if you leave Dotglow.';
@@ -49,6 +51,15 @@ describe('the keypad', () => {
     await pressButtons('4', '5', 'Delete last digit');
 
     expect(getReading()).toBe('00:00:04');
+  });
+
+  test('continues an entry after the layout changes', async () => {
+    await pressButtons('1', '2');
+    await resizeWindow(WINDOW_SIZES.tablet);
+
+    await pressButton('3');
+
+    expect(getReading()).toBe('00:01:23');
   });
 
   test('fills in a preset', async () => {

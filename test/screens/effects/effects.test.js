@@ -105,6 +105,15 @@ describe('the photosensitivity warning', () => {
     expect(dialogs.requestConfirmation).toHaveBeenCalledTimes(2);
   });
 
+  test('is shown once for a double tap', async () => {
+    const { dialogs } = await openEffects();
+    dialogs.requestConfirmation.mockReturnValue(new Promise(() => {}));
+    await startEffect('strobe');
+    await pressButton('Start strobe');
+
+    expect(dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+  });
+
   test('is never shown again after it was accepted', async () => {
     const services = await openEffects();
     await startEffect('strobe');
