@@ -26,6 +26,10 @@ export function createStoreBilling(nativeModule) {
     return STORE.parsePurchases(reply);
   }
 
+  function queryProducts() {
+    return callStore('queryProducts', Object.values(PRODUCT_IDS));
+  }
+
   async function queryProEntitlement() {
     return findProEntitlement(await requestPurchases('queryPurchases'), Date.now());
   }
@@ -51,7 +55,7 @@ export function createStoreBilling(nativeModule) {
     manageSubscriptionsUrl: STORE.manageSubscriptionsUrl,
 
     async getOffers() {
-      const { products } = await callStore('queryProducts', Object.values(PRODUCT_IDS));
+      const { products } = await queryProducts();
       const offers = PRODUCT_TYPES.map((productType) => ({
         productType,
         price: products.find(({ productId }) => productId === PRODUCT_IDS[productType])?.price
@@ -74,7 +78,11 @@ export function createStoreBilling(nativeModule) {
     },
 
     async getEntitlement() {
-      return createEntitlement(await requestPurchases('queryPurchases'), Date.now());
+      const entitlement = createEntitlement(await requestPurchases('queryPurchases'), Date.now());
+      // Offline, both stores list purchases from a cache that misses renewals. The product query
+      // needs the network, so its failure stops such a reply from revoking Pro.
+      if (!entitlement.pro) await queryProducts();
+      return entitlement;
     },
 
     subscribe(listener) {

@@ -65,6 +65,23 @@ describe('a purchase', () => {
   });
 });
 
+describe('offline, with purchases listed from the cache of the store,', () => {
+  beforeEach(() => {
+    const code = Platform.select({ ios: 'networkError', android: 12 });
+    nativeModule.queryProducts.mockResolvedValue({ code });
+  });
+
+  test('an empty list is not reported as the free tier', async () => {
+    await expect(billing.getEntitlement()).rejects.toMatchObject({ reason: 'unreachable' });
+  });
+
+  test('a listed purchase grants Pro', async () => {
+    nativeModule.setOwnedProduct('monthly');
+
+    expect(await billing.getEntitlement()).toMatchObject({ pro: true });
+  });
+});
+
 describe('the App Store sync, which prompts for sign-in,', () => {
   test('runs on a restore on iOS only', async () => {
     await billing.restore();
