@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     width: 3,
     backgroundColor: COLORS.accent
   },
-  labelCell: { flex: 3, paddingVertical: 3 },
-  freeCell: { flex: 1, alignItems: 'center' },
-  proCell: { flex: 2, alignItems: 'center' }
+  labelCell: { flex: 1, paddingVertical: 3 },
+  // Wide enough for "Free" and "Unlimited" at MAX_FONT_SCALE.
+  freeCell: { width: 48, alignItems: 'center' },
+  proCell: { width: 104, alignItems: 'center' }
 });

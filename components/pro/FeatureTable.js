@@ -19,6 +19,12 @@ function getTierValues(feature, t) {
   return { free: false, pro: true };
 }
 
+/** `highlightedFeature` comes first, so that it stays in view when the table has to scroll. */
+function listFeatures(highlightedFeature) {
+  const otherFeatures = Object.values(PRO_FEATURES).filter((name) => name !== highlightedFeature);
+  return highlightedFeature ? [highlightedFeature, ...otherFeatures] : otherFeatures;
+}
+
 /** Compares Free with Pro. The rows grow to fill the available height. */
 export default function FeatureTable({ highlightedFeature }) {
   const { t } = useTranslation();
@@ -52,7 +58,7 @@ export default function FeatureTable({ highlightedFeature }) {
         freeCell={<FeatureValue value={t('pro.table.free')} />}
         proCell={<ProBadge />}
       />
-      {Object.values(PRO_FEATURES).map(renderRow)}
+      {listFeatures(highlightedFeature).map(renderRow)}
     </Card>
   );
 }

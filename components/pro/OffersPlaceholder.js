@@ -38,6 +38,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: MIN_HEIGHT
-  },
-  message: { textAlign: 'center' }
+  }
 });
