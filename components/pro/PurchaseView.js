@@ -16,25 +16,27 @@ const DEFAULT_PRODUCT_TYPE = 'yearly';
 export default function PurchaseView({ feature, checkout }) {
   const { t } = useTranslation();
   const { offers, hasFailed, loadOffers } = useOffers();
-  const [productType, setProductType] = useState(DEFAULT_PRODUCT_TYPE);
+  const [chosenProductType, setChosenProductType] = useState(DEFAULT_PRODUCT_TYPE);
 
-  const { request, purchaseProduct, restorePurchases } = checkout;
+  const { request, pendingProductType, purchaseProduct, restorePurchases } = checkout;
+  const isPending = pendingProductType !== null;
+  // Buying a different product while one awaits approval could charge the user for both.
+  const productType = pendingProductType ?? chosenProductType;
   const selectedOffer = offers?.find((offer) => offer.productType === productType) ?? offers?.[0];
-  const isPending = request.failureReason === BILLING_FAILURES.pending;
   const purchaseSelectedOffer = () => purchaseProduct(selectedOffer.productType);
 
   function getButtonProps() {
     if (request.isLoading) return { label: t(`pro.waiting.${request.name}`), isBusy: true };
-    if (isPending) return { label: t('pro.waiting.approval'), disabled: true };
     if (hasFailed) return { label: t('common.tryAgain'), onPress: loadOffers };
     if (!offers) return { label: t('pro.continue'), disabled: true };
     const price = t(`pro.products.${selectedOffer.productType}.price`, selectedOffer);
-    return { label: t('pro.continueWithPrice', { price }), onPress: purchaseSelectedOffer };
+    const label = t(isPending ? 'pro.askAgainWithPrice' : 'pro.continueWithPrice', { price });
+    return { label, onPress: purchaseSelectedOffer };
   }
 
   const notice = (
     <CheckoutNotice
-      failureReason={request.failureReason}
+      failureReason={request.failureReason ?? (isPending ? BILLING_FAILURES.pending : null)}
       onRetry={request.name === 'restore' ? restorePurchases : purchaseSelectedOffer}
       style={styles.notice}
     />
@@ -47,7 +49,7 @@ export default function PurchaseView({ feature, checkout }) {
           offers={offers}
           selectedOffer={selectedOffer}
           disabled={request.isLoading || isPending}
-          onSelect={setProductType}
+          onSelect={setChosenProductType}
         />
       ) : (
         <OffersPlaceholder hasFailed={hasFailed} />

@@ -21,7 +21,7 @@ export default function useProGate() {
       if (canUseFeature(feature, { isPro: entitlementState.isPro, signCount })) {
         action();
       } else {
-        entitlementState.setPendingAction(action);
+        entitlementState.setGatedAction(action);
         navigation.navigate(ROUTES.pro, { feature });
       }
     },

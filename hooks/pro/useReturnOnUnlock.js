@@ -6,7 +6,7 @@ import { useStores } from '../../stores/storeContext';
 import useServices from '../useServices';
 
 /**
- * Closes the Pro screen and runs the pending action when `isPro` turns true. While Terms or Privacy
+ * Closes the Pro screen and runs the gated action when `isPro` turns true. While Terms or Privacy
  * covers the screen it waits for focus. Closing the screen discards the action.
  */
 export default function useReturnOnUnlock(isPro) {
@@ -23,12 +23,12 @@ export default function useReturnOnUnlock(isPro) {
     wasPro.current = isPro;
     if (!isNewlyUnlocked) return;
 
-    const { pendingAction } = entitlementStore.getState();
+    const { gatedAction } = entitlementStore.getState();
     haptics.playSuccess();
     showMessage({ message: t('pro.unlocked'), type: 'success' });
     navigation.goBack();
-    pendingAction?.();
+    gatedAction?.();
   }, [entitlementStore, haptics, isFocused, isPro, navigation, t]);
 
-  useEffect(() => () => entitlementStore.getState().setPendingAction(null), [entitlementStore]);
+  useEffect(() => () => entitlementStore.getState().setGatedAction(null), [entitlementStore]);
 }

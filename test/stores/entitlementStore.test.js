@@ -53,6 +53,15 @@ test('ignores a refresh that started before a purchase', async () => {
   expect(store.getState().isPro).toBe(true);
 });
 
+test('clears a pending purchase when Pro is granted', async () => {
+  const store = await createStore();
+  store.getState().markPurchasePending('lifetime');
+
+  store.getState().grantEntitlement(LIFETIME_ENTITLEMENT);
+
+  expect(store.getState().pendingPurchase.productType).toBeNull();
+});
+
 describe('the newer of two overlapping refreshes', () => {
   let store;
   let settleOlderRefresh;

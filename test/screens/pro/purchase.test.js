@@ -5,6 +5,7 @@ import {
   launchApp,
   openTab,
   pressButton,
+  relaunchApp,
   resizeWindow,
   selectOption
 } from '../../support/app';
@@ -14,10 +15,14 @@ import { buyPro, createProServices } from '../../support/pro';
 const FREE_STATUS = 'You’re on the free plan';
 const YEARLY_STATUS = 'You have Pro · Yearly';
 
-async function openProScreen(services = createFakeServices()) {
-  await launchApp(services);
+async function navigateToProScreen() {
   await openTab('Settings');
   await pressButton(/Dotglow Pro/);
+}
+
+async function openProScreen(services = createFakeServices()) {
+  await launchApp(services);
+  await navigateToProScreen();
   return services;
 }
 
@@ -26,9 +31,9 @@ describe('the offers', () => {
     await openProScreen();
 
     expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Weekly, $0.99 a week',
-      'Monthly, $2.99 a month',
-      'Yearly, $9.99 a year',
+      'Weekly, $0.99 a\u00a0week',
+      'Monthly, $2.99 a\u00a0month',
+      'Yearly, $9.99 a\u00a0year',
       'Lifetime, $19.99 once'
     ]);
   });
@@ -154,20 +159,30 @@ describe('a purchase', () => {
 
 describe('a purchase that is pending approval', () => {
   async function startPendingPurchase() {
-    const { billing } = await openProScreen();
-    billing.setNextResult('pending');
+    const services = await openProScreen();
+    services.billing.setNextResult('pending');
     await buyPro();
-    return billing;
+    return services;
   }
 
-  test('blocks a second purchase', async () => {
+  test('still blocks the other plans after a relaunch', async () => {
+    await relaunchApp(await startPendingPurchase());
+
+    await navigateToProScreen();
+
+    expect(screen.getByRole('radio', { name: 'Lifetime, $19.99 once' })).toBeDisabled();
+  });
+
+  test('can be requested again, since a refusal is never reported', async () => {
     await startPendingPurchase();
 
-    expect(screen.getByRole('button', { name: 'Waiting for approval' })).toBeDisabled();
+    await pressButton('Ask again · $9.99 a year');
+
+    expect(screen.getByText(YEARLY_STATUS)).toBeOnTheScreen();
   });
 
   test('unlocks Pro when it is approved', async () => {
-    const billing = await startPendingPurchase();
+    const { billing } = await startPendingPurchase();
 
     await act(async () => billing.setOwnedProduct('yearly'));
 
