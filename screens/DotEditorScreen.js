@@ -4,6 +4,7 @@ import Screen from '../components/common/Screen';
 import EditorHeader from '../components/patterns/EditorHeader';
 import EditorLayout from '../components/patterns/EditorLayout';
 import useDotEditor from '../hooks/patterns/useDotEditor';
+import useOverwriteConfirmation from '../hooks/patterns/useOverwriteConfirmation';
 import usePatternInsertion from '../hooks/patterns/usePatternInsertion';
 import { isBlankGrid } from '../libs/patterns/grid';
 
@@ -12,6 +13,8 @@ export default function DotEditorScreen({ route }) {
   const { t } = useTranslation();
   const { editor, grid, pattern } = useDotEditor(route.params.patternId);
   const insertPattern = usePatternInsertion();
+  useOverwriteConfirmation(editor, pattern);
+
   const insertButton = (
     <Button
       label={t('patterns.editor.insert')}

@@ -7,6 +7,7 @@ import {
   endStroke,
   extendStroke,
   redoEdit,
+  toggleCell,
   undoEdit
 } from '../libs/patterns/editorState';
 import { computeViewport, getCellAt } from '../libs/patterns/viewport';
@@ -29,6 +30,7 @@ export function createDotEditorStore(initialGrid, initialPatternId) {
       extendStroke: (point) => set(extendStroke(get(), locateCell(point))),
       endStroke: () => set(endStroke),
       cancelStroke: () => set(cancelStroke),
+      toggleCell: (cell) => set(toggleCell(get(), cell)),
       commitGrid: (grid) => set(commitGrid(get(), grid)),
       undoEdit: () => set(undoEdit),
       redoEdit: () => set(redoEdit),

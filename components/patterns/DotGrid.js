@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { COLORS, RADII } from '../../constants/theme';
+import useScreenReaderCursor from '../../hooks/patterns/useScreenReaderCursor';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import { countLitCells } from '../../libs/patterns/grid';
 import DotGridCanvas from './DotGridCanvas';
@@ -32,12 +33,13 @@ function createDrawingGesture({ beginStroke, extendStroke, endStroke, cancelStro
     .onFinalize(endStroke);
 }
 
-export default function DotGrid({ editor }) {
+export default function DotGrid({ editor, style }) {
   const { t } = useTranslation();
   const grid = useStore(editor, (state) => state.grid);
   const hasViewport = useStore(editor, (state) => state.box !== null);
   const [box, handleLayout] = useMeasuredSize();
   const gesture = useMemo(() => createDrawingGesture(editor.getState()), [editor]);
+  const cursorProps = useScreenReaderCursor(grid, editor.getState().toggleCell);
 
   // A new box, as after a rotation, moves the cells under the finger, so it ends the stroke.
   useEffect(() => {
@@ -53,10 +55,10 @@ export default function DotGrid({ editor }) {
   });
 
   return (
-    <View onLayout={handleLayout} style={styles.box}>
+    <View onLayout={handleLayout} style={[styles.box, style]}>
       {box && hasViewport && (
         <GestureDetector gesture={gesture}>
-          <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+          <View accessible aria-label={label} style={StyleSheet.absoluteFill} {...cursorProps}>
             <DotGridCanvas editor={editor} />
           </View>
         </GestureDetector>
@@ -66,5 +68,5 @@ export default function DotGrid({ editor }) {
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, overflow: 'hidden', borderRadius: RADII.tile, backgroundColor: COLORS.surface }
+  box: { overflow: 'hidden', borderRadius: RADII.tile, backgroundColor: COLORS.surface }
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countLitCells, resizeGrid } from '../../libs/patterns/grid';
+import { countCroppedCells, resizeGrid } from '../../libs/patterns/grid';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import DimensionSlider from './DimensionSlider';
@@ -10,8 +10,8 @@ export default function GridSizeForm({ grid, onSubmit }) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(grid.width);
   const [height, setHeight] = useState(grid.height);
-  const resizedGrid = resizeGrid(grid, { width, height });
-  const croppedCount = countLitCells(grid) - countLitCells(resizedGrid);
+  const croppedCount = countCroppedCells(grid, { width, height });
+  const submitSize = () => onSubmit(resizeGrid(grid, { width, height }));
 
   // One notice always shows, so that the controls do not move under the finger.
   return (
@@ -23,7 +23,7 @@ export default function GridSizeForm({ grid, onSubmit }) {
       )}
       <DimensionSlider dimension="width" value={width} onChange={setWidth} />
       <DimensionSlider dimension="height" value={height} onChange={setHeight} />
-      <Button label={t('patterns.size.submit')} onPress={() => onSubmit(resizedGrid)} />
+      <Button label={t('patterns.size.submit')} onPress={submitSize} />
     </>
   );
 }

@@ -1,5 +1,13 @@
 // `grid` is the committed drawing. A stroke paints on its own copy, and commits it when it ends.
-import { isCellLit, isSameGrid, LIT, paintLine, UNLIT } from './grid';
+import {
+  countCroppedCells,
+  isBlankGrid,
+  isCellLit,
+  isSameGrid,
+  LIT,
+  paintLine,
+  UNLIT
+} from './grid';
 
 export function createEditorState(grid) {
   return { grid, stroke: null, undoStack: [], redoStack: [] };
@@ -8,6 +16,25 @@ export function createEditorState(grid) {
 /** Returns the grid including the stroke in progress. */
 export function getVisibleGrid({ grid, stroke }) {
   return stroke?.grid ?? grid;
+}
+
+/** Returns the latest grid in the history that has a lit cell, or undefined if none has. */
+export function findGridToSave({ grid, undoStack }) {
+  return isBlankGrid(grid) ? undoStack.findLast((entry) => !isBlankGrid(entry)) : grid;
+}
+
+/** Returns the grid that the editor opened, if it was cleared or cropped and then saved over. */
+export function findOverwrittenGrid(state) {
+  const history = [...state.undoStack, state.grid];
+  const [initialGrid] = history;
+  if (isBlankGrid(initialGrid) || isSameGrid(initialGrid, findGridToSave(state))) return null;
+
+  const smallestSize = {
+    width: Math.min(...history.map(({ width }) => width)),
+    height: Math.min(...history.map(({ height }) => height))
+  };
+  const wasCropped = countCroppedCells(initialGrid, smallestSize) > 0;
+  return wasCropped || history.some(isBlankGrid) ? initialGrid : null;
 }
 
 /** Replaces the drawing as one undo step, unless `grid` equals it. */
@@ -36,6 +63,10 @@ export function cancelStroke(state) {
 
 export function endStroke(state) {
   return commitGrid(cancelStroke(state), getVisibleGrid(state));
+}
+
+export function toggleCell(state, cell) {
+  return endStroke(beginStroke(state, cell));
 }
 
 export function undoEdit(state) {

@@ -11,6 +11,12 @@ function getCellIndex({ width, height }, { column, row }) {
   return isInside ? row * width + column : -1;
 }
 
+/** Returns the cell `offset` cells on in reading order, clamped to the first and the last cell. */
+export function moveCell({ width, height }, { column, row }, offset) {
+  const index = Math.min(Math.max(row * width + column + offset, 0), width * height - 1);
+  return { column: index % width, row: Math.floor(index / width) };
+}
+
 export function extractGrid({ width, height, cells }) {
   return { width, height, cells };
 }
@@ -47,6 +53,11 @@ export function resizeGrid(grid, { width, height, left = 0, top = 0 }) {
     return shiftedRow.padEnd(width, UNLIT).slice(0, width);
   });
   return { width, height, cells: rows.join('') };
+}
+
+/** Returns the number of lit cells that resizing `grid` to `width` × `height` would remove. */
+export function countCroppedCells(grid, { width, height }) {
+  return countLitCells(grid) - countLitCells(resizeGrid(grid, { width, height }));
 }
 
 /** Sets every cell on the straight line from `startCell` to `endCell` to `value`. */

@@ -31,6 +31,13 @@ export function computeViewport({ grid, box, scroll }) {
   };
 }
 
+/** Returns the height, in points, at which a box of `boxWidth` shows every row of `grid`. */
+export function computeFullHeight(grid, boxWidth) {
+  const fittedSize = boxWidth / grid.width;
+  const cellSize = fittedSize < MIN_FITTED_CELL_SIZE ? SIZES.touchTarget : fittedSize;
+  return Math.ceil(grid.height * cellSize);
+}
+
 /** Returns the cell under the point (`x`, `y`) of the viewport's box. */
 export function getCellAt({ cellSize, column, row }, { x, y }) {
   return { column: Math.floor(column + x / cellSize), row: Math.floor(row + y / cellSize) };

@@ -51,8 +51,10 @@ test('library and dot editor', async ({ app, page, captureScreen }) => {
   await app.pressButton('Size');
   await app.pressButton('Narrower');
   await captureScreen('dot-editor-size');
-  await app.pressButton('Close');
+  await app.pressButton('Resize');
 
   await app.pressButton('Insert in sign');
+  await captureScreen('dot-editor-replace');
+  await app.answerDialog('Replace');
   await captureScreen('drawings-inserted');
 });

@@ -12,7 +12,7 @@ test('a stroke with a single move event fills every cell on its way', async ({ a
     [0.98, 0.5]
   ]);
 
-  await expect(app.getControl('img', 'Grid of 9 by 7, 9 dots lit')).toBeVisible();
+  await expect(app.getControl('slider', 'Grid of 9 by 7, 9 dots lit')).toBeVisible();
 });
 
 test('a tapped dot becomes a drawing in the sign', async ({ app, page }) => {
@@ -30,7 +30,7 @@ test('a rotation keeps the drawing and its undo steps', async ({ app, page }) =>
   await page.setViewportSize({ width: 844, height: 390 });
   await app.pressButton('Undo');
 
-  await expect(app.getControl('img', 'Grid of 9 by 7, 1 dot lit')).toBeVisible();
+  await expect(app.getControl('slider', 'Grid of 9 by 7, 1 dot lit')).toBeVisible();
 });
 
 test('a two-finger drag paints nothing', async ({ app, page }) => {
@@ -49,5 +49,5 @@ test('a two-finger drag paints nothing', async ({ app, page }) => {
   await dispatchTouches('touchEnd', []);
   await app.pressButton('Invert');
 
-  await expect(app.getControl('img', 'Grid of 9 by 7, 62 dots lit')).toBeVisible();
+  await expect(app.getControl('slider', 'Grid of 9 by 7, 62 dots lit')).toBeVisible();
 });

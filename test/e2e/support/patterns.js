@@ -11,7 +11,7 @@ export async function launchOnLibrary(app, { patterns = [], isPro = true } = {})
 
 /** Drags across the editor's grid. Each point is `[x, y]` as fractions of the grid's box. */
 export async function drawStroke(page, points, { steps = 1 } = {}) {
-  const box = await page.getByRole('img', { name: /^Grid of/ }).boundingBox();
+  const box = await page.getByRole('slider', { name: /^Grid of/ }).boundingBox();
   const [start, ...path] = points.map(([x, y]) => [box.x + x * box.width, box.y + y * box.height]);
   await page.mouse.move(...start);
   await page.mouse.down();

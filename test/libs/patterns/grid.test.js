@@ -4,6 +4,7 @@ import {
   createBlankGrid,
   invertGrid,
   LIT,
+  moveCell,
   paintLine,
   resizeGrid
 } from '../../../libs/patterns/grid';
@@ -51,4 +52,12 @@ test('counts lit dots', () => {
 
 test('a frame has full brightness for lit dots', () => {
   expect([...convertToFrame('101')]).toEqual([255, 0, 255]);
+});
+
+test.each([
+  ['wraps to the next row', { column: 2, row: 0 }, 1, { column: 0, row: 1 }],
+  ['stops at the first cell', { column: 0, row: 0 }, -1, { column: 0, row: 0 }],
+  ['clamps a cell outside the grid', { column: 9, row: 9 }, 0, { column: 2, row: 1 }]
+])('moveCell %s', (_description, cell, offset, expectedCell) => {
+  expect(moveCell({ width: 3, height: 2 }, cell, offset)).toEqual(expectedCell);
 });

@@ -1,4 +1,4 @@
-import { computeViewport, layoutPreview } from '../../../libs/patterns/viewport';
+import { computeFullHeight, computeViewport, layoutPreview } from '../../../libs/patterns/viewport';
 
 const SMALL_PHONE_BOX = { width: 288, height: 264 };
 const LARGEST_GRID = { width: 64, height: 16 };
@@ -30,4 +30,11 @@ test('a preview centres the grid with a margin of one dot', () => {
     left: 105,
     top: 10
   });
+});
+
+test.each([
+  ['fitted cells', { width: 9, height: 7 }, 280],
+  ['44 pt cells for a grid that scrolls', { width: 64, height: 7 }, 308]
+])('the full height uses %s', (_description, size, expectedHeight) => {
+  expect(computeFullHeight(size, 360)).toBe(expectedHeight);
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { moveSlider, pressButton, resizeWindow, sendAppToBackground } from '../../support/app';
 import { WINDOW_SIZES } from '../../support/device';
@@ -51,6 +51,14 @@ test('leaving an untouched grid saves nothing', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('No drawings yet')).toBeOnTheScreen();
+});
+
+test('undoing every stroke of a new drawing saves nothing', async () => {
+  await drawStroke([0, 0]);
+
+  await pressButton('Undo');
+
+  expect(readStoredTopRows()).toEqual([]);
 });
 
 test('clearing the grid keeps the last saved drawing', async () => {
@@ -120,4 +128,27 @@ test('a touch on the preview moves the grid there', async () => {
   await drawStroke([7, 0]);
 
   expect(readStoredTopRows()).toEqual(['...............#']);
+});
+
+describe('with a screen reader', () => {
+  const getGrid = () => screen.getByLabelText(/^Grid of/);
+
+  async function performActions(...actionNames) {
+    for (const actionName of actionNames) {
+      const event = { nativeEvent: { actionName } };
+      await act(async () => fireEvent(getGrid(), 'accessibilityAction', event));
+    }
+  }
+
+  test('the grid reports the dot under the cursor', async () => {
+    await performActions('nextRow', 'increment', 'increment');
+
+    expect(getGrid()).toHaveAccessibilityValue({ text: 'Row 2, column 3, unlit' });
+  });
+
+  test('activating the grid toggles the dot under the cursor', async () => {
+    await performActions('increment', 'activate');
+
+    expect(readStoredTopRows()).toEqual(['.#.......']);
+  });
 });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakeServices';
 import { enterText, pressButton } from '../../support/app';
-import { createPattern } from '../../support/patterns';
-import { buyPro } from '../../support/pro';
+import { createPattern, formatGrid } from '../../support/patterns';
+import { buyPro, createProServices } from '../../support/pro';
 import { createSign } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
 import { getMessageText, launchOnLibrary } from './patternHelpers';
@@ -56,6 +56,16 @@ describe('without Pro', () => {
     expect(getMessageText()).toBe('GO {Crown}{Star}');
   });
 
+  test('the Pro screen lists the dot editor first', async () => {
+    await launchWithSigns();
+
+    await pressButton('New drawing');
+
+    expect(screen.getAllByRole('listitem')[0]).toHaveAccessibleName(
+      'Dot editor: Pro only. The feature you chose'
+    );
+  });
+
   test.each([
     ['New drawing', 'Grid of 9 by 7, 0 dots lit'],
     ['Edit Crown', 'Grid of 5 by 7, 21 dots lit']
@@ -66,6 +76,36 @@ describe('without Pro', () => {
     await buyPro();
 
     expect(screen.getByLabelText(expectedGridLabel)).toBeOnTheScreen();
+  });
+});
+
+describe('after a saved drawing is cleared and drawn over', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = createProServices({ sign: [createSign()], pattern: [createPattern()] });
+    await launchOnLibrary(services);
+    await pressButton('Edit Crown');
+    await pressButton('Clear');
+    await pressButton('Invert');
+  });
+
+  test.each([
+    ['Keep both', false, ['#####', '#.#.#']],
+    ['Replace', true, ['#####']]
+  ])('leaving with "%s" stores the chosen drawings', async (_label, isConfirmed, expectedRows) => {
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+    await pressButton('Back');
+
+    const patterns = readStoredValues(services.storage, 'pattern');
+    expect(patterns.map((pattern) => formatGrid(pattern)[1])).toEqual(expectedRows);
+  });
+
+  test('inserting it continues once the user has answered', async () => {
+    await pressButton('Insert in sign');
+
+    expect(getMessageText()).toBe('GO TEAM{Crown}');
   });
 });
 
