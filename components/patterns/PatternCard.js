@@ -17,9 +17,7 @@ export default function PatternCard({ pattern, onEdit, onInsert, onOpenMenu }) {
       </ScalePressable>
       <View style={styles.footer}>
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color={COLORS.secondaryText}>
             {t('patterns.dimensions', { width, height })}
           </AppText>

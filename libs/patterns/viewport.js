@@ -4,6 +4,8 @@ import { SIZES } from '../../constants/theme';
 const MIN_FITTED_CELL_SIZE = 32;
 /** Unlit cells around the drawing in a preview, both sides together. */
 const PREVIEW_MARGIN = 2;
+/** With fewer, larger cells a preview could be mistaken for the editable grid. */
+const MIN_PREVIEW_COLUMN_COUNT = 21;
 
 /** Centres a grid that is shorter than the view, and otherwise keeps the view inside the grid. */
 function clampOffset(offset, gridLength, viewLength) {
@@ -46,7 +48,7 @@ export function getCellAt({ cellSize, column, row }, { x, y }) {
 /** Returns the `cellSize`, `left` and `top`, in points, that centre all of `grid` in `box`. */
 export function layoutPreview(grid, box) {
   const cellSize = Math.min(
-    box.width / (grid.width + PREVIEW_MARGIN),
+    box.width / Math.max(grid.width + PREVIEW_MARGIN, MIN_PREVIEW_COLUMN_COUNT),
     box.height / (grid.height + PREVIEW_MARGIN)
   );
   return {

@@ -38,3 +38,7 @@ test.each([
 ])('the full height uses %s', (_description, size, expectedHeight) => {
   expect(computeFullHeight(size, 360)).toBe(expectedHeight);
 });
+
+test('a tall preview of a narrow grid still shows 21 columns', () => {
+  expect(layoutPreview({ width: 9, height: 7 }, { width: 420, height: 400 }).cellSize).toBe(20);
+});
