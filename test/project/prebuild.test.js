@@ -125,6 +125,10 @@ describe('the iOS project', () => {
     );
   });
 
+  test('moves debug information out of the release bundle', () => {
+    expect(readProjectFile('ios/Dotglow.xcodeproj/project.pbxproj')).toContain('SOURCEMAP_FILE = ');
+  });
+
   test('compiles the App Intents into the app target', () => {
     expect(readProjectFile('ios/Dotglow.xcodeproj/project.pbxproj')).toMatch(
       /fileSystemSynchronizedGroups = \(\s*\w+ \/\* app-intents \*\//
