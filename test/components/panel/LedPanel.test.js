@@ -40,18 +40,18 @@ function getBarColumn() {
   return frame.findIndex(Boolean) % COLUMN_COUNT;
 }
 
-it('is an image whose label is its text', () => {
+test('is an image whose label is its text', () => {
   render(createPanel({ sign: { lines: ['GO', 'TEAM'] } }));
   expect(screen.getByRole('img', { name: 'GO TEAM' })).toBeOnTheScreen();
 });
 
-it('scrolls four columns a second at speed 1', async () => {
+test('scrolls four columns a second at speed 1', async () => {
   render(createPanel());
   await advanceTime(1100);
   expect(getBarColumn()).toBe(26);
 });
 
-it.each([
+test.each([
   ['continues from its position when the speed changes', { sign: { speed: 2 } }, 18],
   ['continues from its position when the colour changes', { sign: { color: '#00FF00' } }, 22],
   ['keeps its position while paused', { isPaused: true }, 26],
@@ -65,14 +65,14 @@ it.each([
   expect(getBarColumn()).toBe(expectedColumn);
 });
 
-it('stops in the background', async () => {
+test('stops in the background', async () => {
   render(createPanel());
   await act(() => setAppState('background'));
   await advanceTime(1000);
   expect(getBarColumn()).toBe(30);
 });
 
-it('causes no React commit while it plays', async () => {
+test('causes no React commit while it plays', async () => {
   const onRender = jest.fn();
   render(createPanel({ sign: { speed: 10, blink: 'random' }, onRender }));
   onRender.mockClear();
@@ -80,7 +80,7 @@ it('causes no React commit while it plays', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
-it('does not redraw held text', async () => {
+test('does not redraw held text', async () => {
   render(createPanel({ sign: { holdStill: true } }));
   await advanceTime(100);
   drawPanel.mockClear();
@@ -88,7 +88,7 @@ it('does not redraw held text', async () => {
   expect(drawPanel).not.toHaveBeenCalled();
 });
 
-it('disposes one picture for each that it records', async () => {
+test('disposes one picture for each that it records', async () => {
   render(createPanel({ sign: { blink: 'breathing' } }));
   await advanceTime(1000);
   const picturePrototype = Object.getPrototypeOf(createPicture(() => {}));

@@ -26,12 +26,12 @@ function readColor(relativeX, relativeY) {
 }
 
 describe('SignImage', () => {
-  it('is an image whose label is its text', () => {
+  test('is an image whose label is its text', () => {
     render(<SignImage sign={{ lines: ['GO', 'TEAM'] }} />);
     expect(screen.getByRole('img', { name: 'GO TEAM' })).toBeOnTheScreen();
   });
 
-  it('draws the text in its colour on its background', async () => {
+  test('draws the text in its colour on its background', async () => {
     render(
       <SignImage sign={{ lines: ['❤'], dotStyle: 'pixel', color: '#FFFF00', bgColor: '#0000FF' }} />
     );
@@ -42,7 +42,7 @@ describe('SignImage', () => {
     ]);
   });
 
-  it('shows a cached picture in its first render', async () => {
+  test('shows a cached picture in its first render', async () => {
     render(<SignImage sign={{ lines: ['CACHED'] }} />);
     await waitForRendering();
     screen.unmount();
@@ -50,7 +50,7 @@ describe('SignImage', () => {
     expect(getImageUri()).toMatch(/^data:image\/jpeg/);
   });
 
-  it('renders no picture for a view that unmounts first', async () => {
+  test('renders no picture for a view that unmounts first', async () => {
     render(<SignImage sign={{ lines: ['SKIPPED'] }} />);
     screen.unmount();
     await waitForRendering();
@@ -60,7 +60,7 @@ describe('SignImage', () => {
 });
 
 describe('DotStyleImage', () => {
-  it('follows a change of colour', async () => {
+  test('follows a change of colour', async () => {
     render(<DotStyleImage dotStyle="pixel" color="#FF0000" />);
     await waitForRendering();
     screen.rerender(<DotStyleImage dotStyle="pixel" color="#00FF00" />);

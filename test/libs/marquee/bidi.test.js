@@ -8,18 +8,18 @@ function listFromLeftToRight(text) {
 
 const [ALEF, BET] = ['\u05D0', '\u05D1'];
 
-it('reverses Hebrew and keeps digits in order', () => {
+test('reverses Hebrew and keeps digits in order', () => {
   expect(listFromLeftToRight('שלום 2027')).toEqual([...'2027 ', ...[...'שלום'].reverse()]);
 });
 
-it('reverses only the Hebrew in a Latin line', () => {
+test('reverses only the Hebrew in a Latin line', () => {
   expect(listFromLeftToRight(`HI ${ALEF}${BET}`)).toEqual(['H', 'I', ' ', BET, ALEF]);
 });
 
-it('mirrors brackets in right-to-left text', () => {
+test('mirrors brackets in right-to-left text', () => {
   expect(listFromLeftToRight(`${ALEF}(${BET})`)).toEqual(['(', BET, ')', ALEF]);
 });
 
-it('keeps an emoji whole in right-to-left text', () => {
+test('keeps an emoji whole in right-to-left text', () => {
   expect(listFromLeftToRight(`${ALEF}👍🏽${BET}`)).toEqual([BET, '👍🏽', ALEF]);
 });

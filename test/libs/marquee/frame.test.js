@@ -14,7 +14,7 @@ function drawLoop(layout) {
 }
 
 describe('scrolling', () => {
-  it.each([
+  test.each([
     ['left', 7, '.#####...'],
     ['right', 7, '...#####.'],
     ['up', 6, '..#####..'],
@@ -24,7 +24,7 @@ describe('scrolling', () => {
     expect(drawFrame(layout, { scrollOffset: 1 })[rowIndex]).toBe(expectedRow);
   });
 
-  it('loops horizontally without a seam', () => {
+  test('loops horizontally without a seam', () => {
     const frames = drawLoop(layoutSign({ lines: ['GO TEAM'] }, GRID));
     const shiftedFrames = frames.slice(0, -1).map((rows) => rows.map((row) => row.slice(1)));
     expect(frames.slice(1).map((rows) => rows.map((row) => row.slice(0, -1)))).toEqual(
@@ -32,18 +32,18 @@ describe('scrolling', () => {
     );
   });
 
-  it('loops vertically without a seam', () => {
+  test('loops vertically without a seam', () => {
     const frames = drawLoop(layoutSign({ lines: ['GO', 'TEAM'] }, GRID));
     const shiftedFrames = frames.slice(0, -1).map((rows) => rows.slice(1));
     expect(frames.slice(1).map((rows) => rows.slice(0, -1))).toEqual(shiftedFrames);
   });
 
-  it.each(DIRECTIONS)('never leaves the panel dark when scrolling %s', (direction) => {
+  test.each(DIRECTIONS)('never leaves the panel dark when scrolling %s', (direction) => {
     const frames = drawLoop(layoutSign({ lines: ['GO TEAM'], direction }, GRID));
     expect(frames.map(countLitDots)).not.toContain(0);
   });
 
-  it.each([
+  test.each([
     ['a fractional', 3.9, 3],
     ['a negative', -1, 52],
     ['a very large', 53e9 + 3, 3]
@@ -54,12 +54,12 @@ describe('scrolling', () => {
     );
   });
 
-  it('does not move held text', () => {
+  test('does not move held text', () => {
     const layout = layoutSign({ lines: ['L'], holdStill: true }, SMALL_GRID);
     expect(drawFrame(layout, { scrollOffset: 3 })[7]).toBe('..#####..');
   });
 
-  it('mirrors the text and its motion', () => {
+  test('mirrors the text and its motion', () => {
     const layout = layoutSign({ lines: ['L'], mirror: true }, SMALL_GRID);
     expect(drawFrame(layout, { scrollOffset: 1 }).slice(6, 8)).toEqual(['.......#.', '...#####.']);
   });
@@ -73,32 +73,32 @@ describe('blinking', () => {
     return [...computeFrame(layout, { scrollOffset: 0, elapsedMs })].filter(Boolean);
   }
 
-  it('keeps full brightness without a blink mode', () => {
+  test('keeps full brightness without a blink mode', () => {
     expect(new Set(listLitBrightness('none', 700))).toEqual(new Set([255]));
   });
 
-  it.each([
+  test.each([
     [0, 255],
     [1000, 88]
   ])('breathes all dots together: at %i ms they are at %i', (elapsedMs, expected) => {
     expect(new Set(listLitBrightness('breathing', elapsedMs))).toEqual(new Set([expected]));
   });
 
-  it('moves a sequential wave three columns to the right in 125 ms', () => {
+  test('moves a sequential wave three columns to the right in 125 ms', () => {
     expect(listLitBrightness('sequential', 125, '_').slice(3, 5)).toEqual(
       listLitBrightness('sequential', 0, '_').slice(0, 2)
     );
   });
 
-  it('gives the dots of one column different random brightness', () => {
+  test('gives the dots of one column different random brightness', () => {
     expect(new Set(listLitBrightness('random', 0, '|')).size).toBeGreaterThan(4);
   });
 
-  it.each(ANIMATED_MODES)('repeats %s after the blink period', (blink) => {
+  test.each(ANIMATED_MODES)('repeats %s after the blink period', (blink) => {
     expect(listLitBrightness(blink, 300 + BLINK_PERIOD_MS)).toEqual(listLitBrightness(blink, 300));
   });
 
-  it.each(ANIMATED_MODES)('keeps every dot of the text visible in %s', (blink) => {
+  test.each(ANIMATED_MODES)('keeps every dot of the text visible in %s', (blink) => {
     for (let elapsedMs = 0; elapsedMs < BLINK_PERIOD_MS; elapsedMs += 50) {
       const visibleDots = listLitBrightness(blink, elapsedMs, 'L').filter((value) => value >= 88);
       expect(visibleDots).toHaveLength(11);

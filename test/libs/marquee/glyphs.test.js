@@ -8,7 +8,7 @@ function countDifferentDots(firstText, secondText) {
 }
 
 describe('letters', () => {
-  it('draws capitals as 5×7 with a one-column gap', () => {
+  test('draws capitals as 5×7 with a one-column gap', () => {
     expect(drawText('HE')).toEqual(
       parseRows(`
         #...#.#####
@@ -21,7 +21,7 @@ describe('letters', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['A', 'R'],
     ['H', 'M'],
     ['H', 'W'],
@@ -30,7 +30,7 @@ describe('letters', () => {
     expect(countDifferentDots(first, second)).toBeGreaterThanOrEqual(5);
   });
 
-  it('slashes the zero to distinguish it from O', () => {
+  test('slashes the zero to distinguish it from O', () => {
     expect(drawText('0O')).toEqual(
       parseRows(`
         .###...###.
@@ -43,19 +43,19 @@ describe('letters', () => {
     );
   });
 
-  it('puts an accent above a full-height capital', () => {
+  test('puts an accent above a full-height capital', () => {
     expect(drawText('É').slice(3)).toEqual(drawText('E'));
   });
 
-  it('draws a combining accent like the precomposed letter', () => {
+  test('draws a combining accent like the precomposed letter', () => {
     expect(drawText('e\u0301')).toEqual(drawText('\u00E9'));
   });
 
-  it('draws styled letters as plain ones', () => {
+  test('draws styled letters as plain ones', () => {
     expect(drawText('𝐆𝐎')).toEqual(drawText('GO'));
   });
 
-  it('draws Han level with the capitals', () => {
+  test('draws Han level with the capitals', () => {
     expect(drawText('L日')).toEqual(
       parseRows(`
         #......######
@@ -68,7 +68,7 @@ describe('letters', () => {
     );
   });
 
-  it.each(['사', 'あ', '生'])('draws %s as 7×7', (character) => {
+  test.each(['사', 'あ', '生'])('draws %s as 7×7', (character) => {
     expect(drawText(character).map((row) => row.length)).toEqual([7, 7, 7, 7, 7, 7, 7]);
   });
 });
@@ -85,11 +85,11 @@ describe.each([
   'שלום 2027',
   '50% €5 £3'
 ])('%s', (text) => {
-  it('has no missing character', () => {
+  test('has no missing character', () => {
     expect(findMissingCharacters([text])).toEqual([]);
   });
 
-  it('has a different glyph for each character', () => {
+  test('has a different glyph for each character', () => {
     const characters = [...new Set(`${text} `)];
     const drawings = new Set(characters.map((character) => drawText(character).join('\n')));
     expect(drawings.size).toBe(characters.length);
@@ -97,11 +97,11 @@ describe.each([
 });
 
 describe('emoji', () => {
-  it.each(EMOJI_GLYPHS)('draws $character from its drawing', ({ character, drawing }) => {
+  test.each(EMOJI_GLYPHS)('draws $character from its drawing', ({ character, drawing }) => {
     expect(drawText(character)).toEqual(parseRows(drawing));
   });
 
-  it.each([
+  test.each([
     ['a variation selector', '\u2764\uFE0F', '\u2764'],
     ['a skin tone', '👍🏽', '👍'],
     ['a joined emoji', '❤️‍🔥', '❤'],
@@ -112,15 +112,15 @@ describe('emoji', () => {
 });
 
 describe('missing characters', () => {
-  it('draws one blank glyph for a character of several code points', () => {
+  test('draws one blank glyph for a character of several code points', () => {
     expect(drawText('A🇫🇷B')).toEqual(drawText('A B'));
   });
 
-  it('names each missing character once', () => {
+  test('names each missing character once', () => {
     expect(findMissingCharacters(['A🦄🦄', '🇫🇷 🦄'])).toEqual(['🦄', '🇫🇷']);
   });
 
-  it('does not name invisible characters', () => {
+  test('does not name invisible characters', () => {
     expect(findMissingCharacters(['\uFE0FA\u200BB\u00A0C\u200F'])).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import { countLitDots, cropRows, drawFrame, drawText, parseRows } from './drawin
 const GRID = { columnCount: 24, rowCount: 11 };
 
 describe('the first frame', () => {
-  it('centres text that fits', () => {
+  test('centres text that fits', () => {
     expect(drawFrame(layoutSign({ lines: ['L'] }, { columnCount: 9, rowCount: 9 }))).toEqual(
       parseRows(`
         .........
@@ -20,62 +20,62 @@ describe('the first frame', () => {
     );
   });
 
-  it.each(DIRECTIONS)('shows the start of long text that scrolls %s', (direction) => {
+  test.each(DIRECTIONS)('shows the start of long text that scrolls %s', (direction) => {
     const layout = layoutSign({ lines: ['TEAM GOES WILD'], direction }, { ...GRID, rowCount: 9 });
     expect(cropRows(drawFrame(layout))).toEqual(drawText('TEAM'));
   });
 
-  it('shows the right end of long right-to-left text', () => {
+  test('shows the right end of long right-to-left text', () => {
     const layout = layoutSign({ lines: ['שלום לכולם'] }, GRID);
     expect(cropRows(drawFrame(layout))).toEqual(drawText('שלום'));
   });
 
-  it('is dark for empty text', () => {
+  test('is dark for empty text', () => {
     expect(countLitDots(drawFrame(layoutSign({ lines: [''] }, GRID)))).toBe(0);
   });
 });
 
 describe('direction', () => {
-  it.each([
+  test.each([
     ['left', 'up'],
     ['right', 'down']
   ])('treats %s as %s for more than one line', (direction, expected) => {
     expect(layoutSign({ lines: ['A', 'B'], direction }, GRID).direction).toBe(expected);
   });
 
-  it('is none for held text that fits', () => {
+  test('is none for held text that fits', () => {
     expect(layoutSign({ lines: ['TEAM'], holdStill: true }, GRID).direction).toBe('none');
   });
 
-  it('is up for held text that would be clipped', () => {
+  test('is up for held text that would be clipped', () => {
     expect(layoutSign({ lines: ['GO TEAM'], holdStill: true }, GRID).direction).toBe('up');
   });
 });
 
 describe('loop length', () => {
-  it('is the width of the text plus half a panel', () => {
+  test('is the width of the text plus half a panel', () => {
     expect(layoutSign({ lines: ['GO TEAM'] }, GRID)).toMatchObject({
       textLength: 41,
       loopLength: 53
     });
   });
 
-  it('counts rows for vertical text', () => {
+  test('counts rows for vertical text', () => {
     expect(layoutSign({ lines: ['GO', 'TEAM'] }, GRID)).toMatchObject({
       textLength: 16,
       loopLength: 21
     });
   });
 
-  it('grows to minLoopLength', () => {
+  test('grows to minLoopLength', () => {
     expect(layoutSign({ lines: ['GO TEAM'] }, { ...GRID, minLoopLength: 60 }).loopLength).toBe(60);
   });
 
-  it('does not shrink to minLoopLength', () => {
+  test('does not shrink to minLoopLength', () => {
     expect(layoutSign({ lines: ['GO TEAM'] }, { ...GRID, minLoopLength: 20 }).loopLength).toBe(53);
   });
 });
 
-it('reports the characters that have no glyph', () => {
+test('reports the characters that have no glyph', () => {
   expect(layoutSign({ lines: ['GO 🦄'] }, GRID).missingCharacters).toEqual(['🦄']);
 });

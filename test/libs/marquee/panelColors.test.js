@@ -14,28 +14,28 @@ function computeMinContrast(style) {
   return Math.min(...ratios);
 }
 
-it('gives every column the solid colour, whatever the gradient field holds', () => {
+test('gives every column the solid colour, whatever the gradient field holds', () => {
   expect(computeColumns({ color: '#FF9500', gradient: 'ocean' }, 2)).toEqual([
     [255, 149, 0],
     [255, 149, 0]
   ]);
 });
 
-it('interpolates a gradient from the first column to the last', () => {
+test('interpolates a gradient from the first column to the last', () => {
   const columns = computeColumns({ colorMode: 'gradient', gradient: 'flame' }, 5);
   expect(columns.map(([, green]) => green)).toEqual([45, 84, 122, 171, 220]);
 });
 
-it('keeps a gradient readable on white', () => {
+test('keeps a gradient readable on white', () => {
   const style = { colorMode: 'gradient', gradient: 'rainbow', bgColor: '#FFFFFF' };
   expect(computeMinContrast(style)).toBeGreaterThanOrEqual(3);
 });
 
-it.each(['#000000', '#FFFFFF', '#777777', '#FF3B30'])('keeps %s readable on itself', (color) => {
+test.each(['#000000', '#FFFFFF', '#777777', '#FF3B30'])('keeps %s readable on itself', (color) => {
   expect(computeMinContrast({ color, bgColor: color })).toBeGreaterThanOrEqual(3);
 });
 
-it('keeps any colour readable on any background', () => {
+test('keeps any colour readable on any background', () => {
   const hexColor = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
   const property = fc.property(hexColor, hexColor, (color, bgColor) => {
     expect(computeMinContrast({ color, bgColor })).toBeGreaterThanOrEqual(3);

@@ -7,7 +7,7 @@ import { countLitDots, createSolidPattern, drawFrame, drawText } from './drawing
 const PHONE = { width: 844, height: 390 };
 const PATTERNS = [createSolidPattern('Huge', 64, 16)];
 
-it.each([
+test.each([
   ['small', 41, 19],
   ['medium', 32, 15],
   ['large', 24, 11]
@@ -15,14 +15,14 @@ it.each([
   expect(computePanelGrid({ lines: ['GO'], textSize }, PHONE)).toEqual({ columnCount, rowCount });
 });
 
-it('is four characters wide in a 9:16 box', () => {
+test('is four characters wide in a 9:16 box', () => {
   expect(computePanelGrid({ lines: ['GO'] }, { width: 9, height: 16 })).toEqual({
     columnCount: 25,
     rowCount: 44
   });
 });
 
-it.each([
+test.each([
   ['accents and descenders', 'Ég', 14],
   ['a 16-row pattern', 'A{Huge}', 18]
 ])('adds rows for %s', (_name, text, expected) => {
@@ -31,11 +31,11 @@ it.each([
   );
 });
 
-it('adds columns so that vertical text keeps its longest word whole', () => {
+test('adds columns so that vertical text keeps its longest word whole', () => {
   expect(computePanelGrid({ lines: ['HAPPY', 'BIRTHDAY'] }, PHONE).columnCount).toBe(49);
 });
 
-it('wraps held text when that makes the dots larger', () => {
+test('wraps held text when that makes the dots larger', () => {
   expect(computePanelGrid({ lines: ['WELCOME HOME'], holdStill: true }, PHONE)).toEqual({
     columnCount: 43,
     rowCount: 20
@@ -66,13 +66,13 @@ describe('for any sign and box', () => {
     fc.assert(property, { seed: 1 });
   }
 
-  it('keeps every dot of scrolling text in the loop', () => {
+  test('keeps every dot of scrolling text in the loop', () => {
     checkLayouts(false, (layout, dotCount) => {
       expect(layout.bitmap.dots.filter(Boolean)).toHaveLength(dotCount);
     });
   });
 
-  it('shows every dot of held text at once', () => {
+  test('shows every dot of held text at once', () => {
     checkLayouts(true, (layout, dotCount) => {
       expect(countLitDots(drawFrame(layout))).toBe(dotCount);
     });

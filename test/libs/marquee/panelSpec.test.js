@@ -8,24 +8,24 @@ describe('serializePanelSpec', () => {
   const crown = createSolidPattern('Crown', 5, 7);
   const specJson = serializePanelSpec({ sign, patterns: [crown], box });
 
-  it('ignores the name, speed and colour', () => {
+  test('ignores the name, speed and colour', () => {
     const editedSign = { ...sign, name: 'Royal', speed: 9, color: '#00FF00' };
     expect(serializePanelSpec({ sign: editedSign, patterns: [crown], box })).toBe(specJson);
   });
 
-  it('ignores patterns that the text does not use', () => {
+  test('ignores patterns that the text does not use', () => {
     const patterns = [crown, createSolidPattern('Other', 5, 7)];
     expect(serializePanelSpec({ sign, patterns, box })).toBe(specJson);
   });
 
-  it('changes with a pattern that the text uses', () => {
+  test('changes with a pattern that the text uses', () => {
     const patterns = [createSolidPattern('Crown', 6, 7)];
     expect(serializePanelSpec({ sign, patterns, box })).not.toBe(specJson);
   });
 });
 
 describe('layoutPanel', () => {
-  it.each([
+  test.each([
     ['derives the columns from a fixed row count', { rowCount: 9 }, 43],
     ['uses a fixed grid', { rowCount: 9, columnCount: 20 }, 20]
   ])('%s', (_name, grid, columnCount) => {
@@ -35,16 +35,16 @@ describe('layoutPanel', () => {
 });
 
 describe('layoutThumbnail', () => {
-  it('gives short text 11 rows', () => {
+  test('gives short text 11 rows', () => {
     expect(layoutThumbnail({ sign: { lines: ['HI'] }, box }).rowCount).toBe(11);
   });
 
-  it('shows two lines whole', () => {
+  test('shows two lines whole', () => {
     const layout = layoutThumbnail({ sign: { lines: ['HAPPY', 'BIRTHDAY'] }, box });
     expect(cropRows(drawFrame(layout))).toEqual(drawText('HAPPY\nBIRTHDAY'));
   });
 
-  it('shows the start of a long text on one line', () => {
+  test('shows the start of a long text on one line', () => {
     const layout = layoutThumbnail({ sign: { lines: ['ONE', 'MORE', 'SONG', 'NOW'] }, box });
     expect(cropRows(drawFrame(layout))).toEqual(drawText('ONE MORE'));
   });

@@ -5,7 +5,7 @@ import {
 } from '../../../libs/marquee/signText';
 
 describe('parseSignText', () => {
-  it.each([
+  test.each([
     ['splits at CRLF', 'GO\r\nTEAM', ['GO', 'TEAM']],
     ['splits at a Unicode line separator', 'GO\u2028TEAM', ['GO', 'TEAM']],
     ['replaces a tab with a space', 'GO\tTEAM', ['GO TEAM']],
@@ -23,13 +23,13 @@ describe('parseSignText', () => {
 });
 
 describe('countSignCharacters', () => {
-  it('counts user-perceived characters over all lines', () => {
+  test('counts user-perceived characters over all lines', () => {
     expect(countSignCharacters(['👍🏽🇫🇷', 'e\u0301'])).toBe(3);
   });
 });
 
 describe('findSignTextError', () => {
-  it.each([
+  test.each([
     ['rejects empty text', [''], 'empty'],
     ['accepts 500 characters', ['👍🏽'.repeat(500)], null],
     ['rejects 501 characters', ['A'.repeat(500), 'B'], 'tooLong'],

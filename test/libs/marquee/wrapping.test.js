@@ -6,7 +6,7 @@ function wrapText(text, maxWidth) {
   return wrapCells(cells, maxWidth).map((line) => line.map(({ character }) => character).join(''));
 }
 
-it.each([
+test.each([
   ['keeps a line that fits exactly', 'GO TEAM', 41, ['GO TEAM']],
   ['breaks between words', 'GO TEAM', 40, ['GO', 'TEAM']],
   ['fills each line', 'A B C D E', 17, ['A B', 'C D', 'E']],
