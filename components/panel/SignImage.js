@@ -4,16 +4,17 @@ import { renderStillImage } from '../../hooks/panel/stillImage';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import useStillImage from '../../hooks/panel/useStillImage';
 import { computeFrame } from '../../libs/marquee/frame';
-import { layoutThumbnail, serializePanelSpec } from '../../libs/marquee/panelSpec';
+import { serializePanelSpec } from '../../libs/marquee/panelSpec';
+import { layoutThumbnail } from '../../libs/marquee/thumbnail';
 import PanelContainer from './PanelContainer';
 
 /** A cached still picture of `sign` that fills the box given by `style`. */
-export default function SignImage({ sign, patterns, style }) {
+export default function SignImage({ sign, patterns, minRowCount, style }) {
   const [size, handleLayout] = useMeasuredSize();
   const styledSign = { ...DEFAULT_SIGN_STYLE, ...sign };
   const { dotStyle, colorMode, color, gradient, bgColor } = styledSign;
   const appearance = { dotStyle, colorMode, color, gradient, bgColor };
-  const specJson = size && serializePanelSpec({ sign, patterns, box: size });
+  const specJson = size && serializePanelSpec({ sign, patterns, box: { ...size, minRowCount } });
 
   const uri = useStillImage(specJson && specJson + JSON.stringify(appearance), () => {
     const layout = layoutThumbnail(JSON.parse(specJson));

@@ -1,20 +1,21 @@
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 import { getEffectiveDirection, isVerticalDirection } from './motion';
 import { shapeText } from './shaping';
-import { composeTextBlock, measureTextHeight } from './textBlock';
-import { measureCells, splitWords } from './wrapping';
+import { measureTextHeight } from './textBlock';
+import { addSideMargins, measureCells, splitWords } from './wrapping';
 
 const ROW_COUNTS = { small: 19, medium: 15, large: 11 };
-/** Unlit rows or columns around the text, both sides together. */
-const MARGIN = 2;
+/** Unlit rows above the text, and again below it. */
+const SCROLLING_MARGIN_ROW_COUNT = 1;
+const STILL_MARGIN_ROW_COUNT = 2;
 /** Large text shows at least 3 characters in a landscape box, and 4 in any other. */
 const MIN_LANDSCAPE_COLUMN_COUNT = 19;
 const MIN_PORTRAIT_COLUMN_COUNT = 25;
-/** 16 characters, more than the widest pattern. A longer word is broken between characters. */
-const MAX_WORD_COLUMN_COUNT = 97;
+/** In columns: 16 characters, more than the widest pattern. No longer word widens the grid. */
+const MAX_WORD_WIDTH = 95;
 
 /** Returns the coarsest grid of near-square cells that has at least the given counts. */
-function fitGrid(aspectRatio, minColumnCount, minRowCount) {
+export function fitGrid(aspectRatio, minColumnCount, minRowCount) {
   const columnCount = Math.max(minColumnCount, Math.round(minRowCount * aspectRatio));
   const rowCount = Math.max(minRowCount, Math.round(minColumnCount / aspectRatio));
   return { columnCount, rowCount };
@@ -24,23 +25,30 @@ function fitGrid(aspectRatio, minColumnCount, minRowCount) {
 function countWrappingColumns(paragraphs, scale) {
   const words = paragraphs.flatMap(({ cells }) => splitWords(cells));
   const wordWidth = Math.max(...words.map(({ cells }) => measureCells(cells)));
-  return Math.min(MAX_WORD_COLUMN_COUNT, Math.round((wordWidth + MARGIN) * scale));
+  return addSideMargins(Math.min(MAX_WORD_WIDTH, Math.round(wordWidth * scale)));
 }
 
-function fitStillGrid(paragraphs, aspectRatio) {
-  const countRequiredRows = (columnCount) => measureTextHeight(paragraphs, columnCount) + MARGIN;
+function countStillRows(paragraphs, columnCount) {
+  return measureTextHeight(paragraphs, columnCount) + 2 * STILL_MARGIN_ROW_COUNT;
+}
 
+/** Returns the coarsest grid that shows each of the shaped `paragraphs` on one line. */
+export function fitUnwrappedGrid(paragraphs, aspectRatio) {
+  const textWidth = Math.max(...paragraphs.map(({ cells }) => measureCells(cells)));
+  return fitGrid(aspectRatio, addSideMargins(textWidth), countStillRows(paragraphs, Infinity));
+}
+
+/** Returns the coarsest grid that shows all of the shaped `paragraphs`, wrapped as needed. */
+export function fitWrappedGrid(paragraphs, aspectRatio) {
   // Binary search: a wider grid has more rows, and its text has fewer lines.
   let low = countWrappingColumns(paragraphs, 1);
-  let high = Math.ceil(countRequiredRows(low) * aspectRatio);
+  let high = Math.ceil(countStillRows(paragraphs, low) * aspectRatio);
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (countRequiredRows(middle) <= middle / aspectRatio) high = middle;
+    if (countStillRows(paragraphs, middle) <= middle / aspectRatio) high = middle;
     else low = middle + 1;
   }
-
-  const columnCount = Math.max(low, composeTextBlock(paragraphs, low).width + MARGIN);
-  return fitGrid(aspectRatio, columnCount, countRequiredRows(columnCount));
+  return fitGrid(aspectRatio, low, countStillRows(paragraphs, low));
 }
 
 /**
@@ -51,7 +59,7 @@ export function computePanelGrid(sign, { width, height, patterns = [] }) {
   const { direction, textSize, holdStill } = { ...DEFAULT_SIGN_STYLE, ...sign };
   const { paragraphs } = shapeText(sign.lines, patterns);
   const aspectRatio = width / height;
-  if (holdStill) return fitStillGrid(paragraphs, aspectRatio);
+  if (holdStill) return fitWrappedGrid(paragraphs, aspectRatio);
 
   const scale = ROW_COUNTS[textSize] / ROW_COUNTS.large;
   const baseColumnCount = aspectRatio > 1 ? MIN_LANDSCAPE_COLUMN_COUNT : MIN_PORTRAIT_COLUMN_COUNT;
@@ -61,6 +69,6 @@ export function computePanelGrid(sign, { width, height, patterns = [] }) {
   return fitGrid(
     aspectRatio,
     Math.max(Math.round(baseColumnCount * scale), wrappingColumnCount),
-    Math.max(ROW_COUNTS[textSize], Math.max(...lineHeights) + MARGIN)
+    Math.max(ROW_COUNTS[textSize], Math.max(...lineHeights) + 2 * SCROLLING_MARGIN_ROW_COUNT)
   );
 }

@@ -40,16 +40,16 @@ function sumLineHeights(lines) {
 }
 
 /** Returns the `height` that `composeTextBlock` would give, at a fraction of its cost. */
-export function measureTextHeight(paragraphs, maxWidth) {
+export function measureTextHeight(paragraphs, columnCount) {
   return sumLineHeights(
-    paragraphs.flatMap(({ cells }) => wrapCells(cells, maxWidth).map(measureLineRows))
+    paragraphs.flatMap(({ cells }) => wrapCells(cells, columnCount).map(measureLineRows))
   );
 }
 
-/** Wraps shaped `paragraphs` at `maxWidth` columns. Returns `{ lines, width, height }`. */
-export function composeTextBlock(paragraphs, maxWidth) {
+/** Wraps shaped `paragraphs` for a panel of `columnCount`. Returns `{ lines, width, height }`. */
+export function composeTextBlock(paragraphs, columnCount) {
   const lines = paragraphs.flatMap(({ cells, textDirection }) =>
-    wrapCells(cells, maxWidth).map((lineCells) =>
+    wrapCells(cells, columnCount).map((lineCells) =>
       composeLine(reorderCells(lineCells, textDirection))
     )
   );

@@ -32,13 +32,13 @@ test.each([
 });
 
 test('adds columns so that vertical text keeps its longest word whole', () => {
-  expect(computePanelGrid({ lines: ['HAPPY', 'BIRTHDAY'] }, PHONE).columnCount).toBe(49);
+  expect(computePanelGrid({ lines: ['HAPPY', 'BIRTHDAY'] }, PHONE).columnCount).toBe(55);
 });
 
 test('wraps held text when that makes the dots larger', () => {
   expect(computePanelGrid({ lines: ['WELCOME HOME'], holdStill: true }, PHONE)).toEqual({
-    columnCount: 43,
-    rowCount: 20
+    columnCount: 47,
+    rowCount: 22
   });
 });
 

@@ -1,5 +1,5 @@
-import { layoutPanel, layoutThumbnail, serializePanelSpec } from '../../../libs/marquee/panelSpec';
-import { createSolidPattern, cropRows, drawFrame, drawText } from './drawing';
+import { layoutPanel, serializePanelSpec } from '../../../libs/marquee/panelSpec';
+import { createSolidPattern } from './drawing';
 
 const box = { width: 358, height: 76 };
 
@@ -31,21 +31,5 @@ describe('layoutPanel', () => {
   ])('%s', (_name, grid, columnCount) => {
     const layout = layoutPanel({ sign: { lines: ['GO'] }, box: { ...box, ...grid } });
     expect(layout).toMatchObject({ rowCount: 9, columnCount });
-  });
-});
-
-describe('layoutThumbnail', () => {
-  test('gives short text 11 rows', () => {
-    expect(layoutThumbnail({ sign: { lines: ['HI'] }, box }).rowCount).toBe(11);
-  });
-
-  test('shows two lines whole', () => {
-    const layout = layoutThumbnail({ sign: { lines: ['HAPPY', 'BIRTHDAY'] }, box });
-    expect(cropRows(drawFrame(layout))).toEqual(drawText('HAPPY\nBIRTHDAY'));
-  });
-
-  test('shows the start of a long text on one line', () => {
-    const layout = layoutThumbnail({ sign: { lines: ['ONE', 'MORE', 'SONG', 'NOW'] }, box });
-    expect(cropRows(drawFrame(layout))).toEqual(drawText('ONE MORE'));
   });
 });

@@ -1,0 +1,36 @@
+import { layoutSign } from './layout';
+import { fitGrid, fitUnwrappedGrid, fitWrappedGrid } from './panelGrid';
+import { layoutPanel } from './panelSpec';
+import { shapeText } from './shaping';
+
+const DEFAULT_MIN_ROW_COUNT = 11;
+/** In points. Text that has dots of this size without wrapping is never wrapped. */
+const PREFERRED_DOT_SIZE = 3.6;
+/** In points. A thumbnail shows only the start of a text that would need smaller dots. */
+const MIN_DOT_SIZE = 2.3;
+/** Wrapping must enlarge the dots by this factor, which an orphaned emoji or short word does not. */
+const MIN_WRAPPING_GAIN = 1.25;
+
+function selectGrid(paragraphs, { width, height }) {
+  const unwrappedGrid = fitUnwrappedGrid(paragraphs, width / height);
+  if (width / unwrappedGrid.columnCount >= PREFERRED_DOT_SIZE) return unwrappedGrid;
+
+  const wrappedGrid = fitWrappedGrid(paragraphs, width / height);
+  const wrappingGain = unwrappedGrid.columnCount / wrappedGrid.columnCount;
+  return wrappingGain >= MIN_WRAPPING_GAIN ? wrappedGrid : unwrappedGrid;
+}
+
+/**
+ * Lays out a still picture: the whole text if it stays legible, otherwise its start on one line.
+ * `box` is `{ width, height }` in points, with an optional `minRowCount`.
+ */
+export function layoutThumbnail({ sign: { lines, mirror }, patterns = [], box }) {
+  const { width, height, minRowCount = DEFAULT_MIN_ROW_COUNT } = box;
+  const { columnCount, rowCount } = selectGrid(shapeText(lines, patterns).paragraphs, box);
+  if (width / columnCount < MIN_DOT_SIZE) {
+    const singleLineSign = { lines: [lines.join(' ')], mirror, textSize: 'medium' };
+    return layoutPanel({ sign: singleLineSign, patterns, box });
+  }
+  const grid = fitGrid(width / height, columnCount, Math.max(minRowCount, rowCount));
+  return layoutSign({ lines, mirror, holdStill: true }, { ...grid, patterns });
+}
