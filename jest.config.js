@@ -9,6 +9,14 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation'
 ];
 
+// Metro bundles Gesture Handler's sources. Jest would load its CommonJS build, in which the Worklets
+// Babel plugin does not recognise the gesture callbacks.
+const GESTURE_HANDLER_SOURCES = {
+  '^(react-native-gesture-handler)$': '$1/src',
+  '^(react-native-gesture-handler)/ReanimatedSwipeable$': '$1/src/components/ReanimatedSwipeable',
+  '^(react-native-gesture-handler)/jest-utils$': '$1/src/jestUtils'
+};
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -16,6 +24,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/{app,components,dev,hooks,screens,services}/**/*.test.js'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: GESTURE_HANDLER_SOURCES,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '@shopify/react-native-skia/jestSetup.js',

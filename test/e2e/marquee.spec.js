@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { createSign, matchSignCard } from '../support/signs';
+import { createSign, createSigns, matchSignCard } from '../support/signs';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/signGestures';
 
@@ -74,12 +74,31 @@ test.describe('a swipe', () => {
     await expect(app.getText('Go team copy')).toBeVisible();
   });
 
+  test('is closed by a tap on the card', async ({ app, page }) => {
+    const { y } = await app.getControl('button', 'Delete').boundingBox();
+
+    await page.mouse.click(40, y + 20);
+
+    await expect(app.getText('Go team')).toBeInViewport({ ratio: 1 });
+    await expect(app.getControl('textbox', 'Message')).toBeHidden();
+  });
+
   test('offers Delete, which asks first', async ({ app }) => {
     await app.pressButton('Delete');
     await app.answerDialog('Delete');
 
     await expect(app.getText('No signs yet')).toBeVisible();
   });
+});
+
+test('swiping a second card closes the first', async ({ app, page }) => {
+  await app.launch({ sign: createSigns(2) });
+  await swipeLeft(page, app.getControl('button', matchSignCard('Sign 1')));
+  await app.getControl('button', 'Delete').waitFor();
+
+  await swipeLeft(page, app.getControl('button', matchSignCard('Sign 2')));
+
+  await expect(app.getText('Sign 1')).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('the Display', () => {

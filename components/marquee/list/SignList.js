@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
+import useRevealedRow from '../../../hooks/marquee/useRevealedRow';
 import useSignListActions from '../../../hooks/marquee/useSignListActions';
 import useCurrentTime from '../../../hooks/useCurrentTime';
 import useWindowLayout from '../../../hooks/useWindowLayout';
@@ -29,10 +30,17 @@ export default function SignList() {
   const selectedSignId = useSignDraftStore((state) => (isTablet ? state.signId : null));
   const nowMs = useCurrentTime({ intervalMs: DATE_REFRESH_INTERVAL_MS });
   const actions = useSignListActions();
+  const setRevealedRow = useRevealedRow();
   const listRef = useRef(null);
   // `sheet.sign` outlives `sheet.name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({ name: null, sign: null });
-  const openMenu = useCallback((sign) => setSheet({ name: 'menu', sign }), []);
+  const openMenu = useCallback(
+    (sign) => {
+      setRevealedRow(null);
+      setSheet({ name: 'menu', sign });
+    },
+    [setRevealedRow]
+  );
   const showSheet = (name) => setSheet({ ...sheet, name });
 
   // An added or edited sign moves to the top of the list.
@@ -60,6 +68,7 @@ export default function SignList() {
         maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => setRevealedRow(null)}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <Notice message={t('marquee.list.awaitingMessage')} style={styles.notice} />
@@ -73,6 +82,7 @@ export default function SignList() {
             columnCount={columnCount}
             actions={actions}
             onOpenMenu={openMenu}
+            onReveal={setRevealedRow}
           />
         )}
       />

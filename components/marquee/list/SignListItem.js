@@ -8,7 +8,7 @@ export const ITEM_GAP = SPACING.md;
 export const ITEM_HEIGHT = CARD_HEIGHT + ITEM_GAP;
 
 /** `actions` is the result of useSignListActions. */
-function SignListItem({ sign, columnCount, actions, onOpenMenu, ...cardProps }) {
+function SignListItem({ sign, columnCount, actions, onOpenMenu, onReveal, ...cardProps }) {
   // The release that ends a swipe must not also count as a press on the card.
   const renderCard = (isRevealed) => (
     <SignCard
@@ -22,7 +22,11 @@ function SignListItem({ sign, columnCount, actions, onOpenMenu, ...cardProps }) 
 
   return (
     <View style={[styles.item, { width: `${100 / columnCount}%` }]}>
-      <SwipeableRow items={actions.createMenuItems(sign)} renderContent={renderCard} />
+      <SwipeableRow
+        items={actions.createMenuItems(sign)}
+        renderContent={renderCard}
+        onReveal={onReveal}
+      />
     </View>
   );
 }
