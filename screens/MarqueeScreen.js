@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../components/common/Screen';
 import TabHeader from '../components/common/TabHeader';
 import EmptySignList from '../components/marquee/list/EmptySignList';
+import OverLimitNotice from '../components/marquee/list/OverLimitNotice';
 import SignList from '../components/marquee/list/SignList';
 import SignListHeader from '../components/marquee/list/SignListHeader';
 import TabletMarquee from '../components/marquee/TabletMarquee';
@@ -18,6 +19,7 @@ export default function MarqueeScreen() {
   if (isTablet && (hasSigns || isDraftOpen)) return <TabletMarquee />;
   return (
     <Screen header={hasSigns ? <SignListHeader /> : <TabHeader title={t('marquee.title')} />}>
+      <OverLimitNotice />
       {hasSigns ? <SignList /> : <EmptySignList />}
     </Screen>
   );

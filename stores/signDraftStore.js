@@ -21,7 +21,7 @@ export function createSignDraftStore(signStore) {
   let autosaveTimer = null;
 
   const store = createStore((set, get) => ({
-    ...createNewestSignDraft(),
+    ...createInitialDraft(),
     draftKey: 0,
 
     /** Saves the current draft, then opens the sign `signId`, or a new sign when it is null. */
@@ -45,7 +45,7 @@ export function createSignDraftStore(signStore) {
       set({ ...parseDraftText(text), selection: null, isSelectionControlled: false });
     },
 
-    /** Saves any pending edit now. Invalid text is never saved, and stays in the draft. */
+    /** Saves any pending edit now. Invalid text never reaches the sign, and stays in the draft. */
     saveDraft() {
       const { signId, lines, textError, style, hasPendingEdit } = get();
       if (!hasPendingEdit) return;
@@ -60,6 +60,19 @@ export function createSignDraftStore(signStore) {
 
   function createNewestSignDraft() {
     return { ...createDraft(getSigns()[0]), isOpen: getSigns().length > 0 };
+  }
+
+  function createInitialDraft() {
+    const { overLimitDraft } = signStore.getState();
+    if (!overLimitDraft) return createNewestSignDraft();
+    const { signId, text, style } = overLimitDraft;
+    return { ...createDraft(findSign(signId)), ...parseDraftText(text), style, isOpen: true };
+  }
+
+  function storeOverLimitDraft(draft) {
+    if (draft.hasPendingEdit) return;
+    const { signId, text, style } = draft;
+    signStore.getState().setOverLimitDraft(isOverLimit(draft) ? { signId, text, style } : null);
   }
 
   function applyEdit(changes) {
@@ -79,6 +92,7 @@ export function createSignDraftStore(signStore) {
     else if (!shallow(sign.lines, draft.lines) && !isOverLimit(draft)) draft.revertText();
   }
 
+  store.subscribe(storeOverLimitDraft);
   signStore.subscribe(syncWithStoredSign);
   return store;
 }

@@ -1,8 +1,13 @@
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 import { DEFAULT_SIGN_STYLE } from '../constants/sign';
 import { applySignChanges, deriveSignName, truncateSignName } from '../libs/signs/signName';
-import { signSchema } from '../libs/signs/signSchema';
+import { overLimitDraftSchema, signSchema } from '../libs/signs/signSchema';
 import { createStoreHook } from './storeContext';
+
+const DRAFT_ID = 'overLimit';
+/** In UTF-16 code units. Android's AsyncStorage cannot read a record of more than 2 MB. */
+const MAX_STORED_DRAFT_LENGTH = 250000;
 
 function sortByNewestEdit(signs) {
   return [...signs].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
@@ -11,6 +16,7 @@ function sortByNewestEdit(signs) {
 /** `signs` is ordered by `updatedAt`, newest first. Actions that save a sign return it. */
 export function createSignStore({ repository, createId }) {
   const collection = repository.openCollection('sign', signSchema);
+  const drafts = repository.openCollection('signDraft', overLimitDraftSchema);
 
   return createStore((set, get) => {
     const findSign = (id) => get().signs.find((sign) => sign.id === id);
@@ -24,6 +30,7 @@ export function createSignStore({ repository, createId }) {
 
     return {
       signs: sortByNewestEdit(collection.storedValues),
+      overLimitDraft: drafts.storedValues[0] ?? null,
 
       /** `fields` needs valid `lines`; every other field has a default. */
       createSign(fields) {
@@ -62,6 +69,18 @@ export function createSignStore({ repository, createId }) {
       deleteSign(id) {
         set({ signs: getOtherSigns(id) });
         collection.removeValue(id);
+      },
+
+      /** Stores `{ signId, text, style }` whose text no sign can hold. Null removes it. */
+      setOverLimitDraft(draft) {
+        if (shallow(draft, get().overLimitDraft)) return;
+        set({ overLimitDraft: draft });
+        if (draft) {
+          const text = draft.text.slice(0, MAX_STORED_DRAFT_LENGTH);
+          drafts.saveValue({ ...draft, id: DRAFT_ID, text });
+        } else {
+          drafts.removeValue(DRAFT_ID);
+        }
       }
     };
   });

@@ -17,7 +17,7 @@ const SIGNS = [
   })
 );
 
-test('first sign', async ({ app, captureScreen }) => {
+test('first sign', async ({ app, page, captureScreen }) => {
   await app.launch();
   await captureScreen('marquee-empty');
   await app.pressButton('New sign');
@@ -27,6 +27,9 @@ test('first sign', async ({ app, captureScreen }) => {
   await captureScreen('editor-notices');
   await app.enterText('Message', 'ONE\nTWO\nTHREE\nFOUR\nFIVE');
   await captureScreen('editor-over-limit');
+  await page.waitForFunction(() => localStorage.getItem('dotglow:signDraft:overLimit'));
+  await app.relaunch();
+  await captureScreen('marquee-over-limit');
 });
 
 test('sign list', async ({ app, page, captureScreen }) => {

@@ -8,9 +8,9 @@ beforeEach(() => jest.useFakeTimers());
 
 /** The draft starts on the newest of `signs`, or on a new sign. */
 async function loadDraft(signs = [createSign()]) {
-  const { signStore, readStoredSigns } = await loadSignStore(signs);
+  const { signStore, ...storageReaders } = await loadSignStore(signs);
   const { getState } = createSignDraftStore(signStore);
-  return { getDraft: getState, signActions: signStore.getState(), readStoredSigns };
+  return { getDraft: getState, signActions: signStore.getState(), ...storageReaders };
 }
 
 describe('autosave', () => {
@@ -99,6 +99,40 @@ describe('invalid text', () => {
 
     expect(readStoredSigns()).toMatchObject([{ lines: ['GO TEAM'], speed: 9 }]);
     expect(getDraft().text).toBe(text);
+  });
+});
+
+describe('over-limit text', () => {
+  async function autosaveText(text) {
+    const loadedDraft = await loadDraft();
+    loadedDraft.getDraft().setText(text);
+    jest.runAllTimers();
+    return loadedDraft;
+  }
+
+  test('is stored apart from its sign', async () => {
+    const { readStoredDrafts } = await autosaveText(FIVE_LINES);
+
+    expect(readStoredDrafts()).toMatchObject([{ signId: 'sign-1', text: FIVE_LINES }]);
+  });
+
+  test('is stored up to 250,000 code units', async () => {
+    const { readStoredDrafts } = await autosaveText('A'.repeat(250001));
+
+    expect(readStoredDrafts()[0].text).toHaveLength(250000);
+  });
+
+  test.each([
+    ['it is shortened', ({ getDraft }) => getDraft().setText('GOAL')],
+    ['it is discarded', ({ getDraft }) => getDraft().revertText()],
+    ['its sign is deleted', ({ signActions }) => signActions.deleteSign('sign-1')]
+  ])('is removed from storage when %s', async (_label, applyChange) => {
+    const loadedDraft = await autosaveText(FIVE_LINES);
+
+    applyChange(loadedDraft);
+    await jest.runAllTimersAsync();
+
+    expect(loadedDraft.readStoredDrafts()).toEqual([]);
   });
 });
 

@@ -11,6 +11,7 @@ export async function loadSignStore(signs = []) {
   return {
     signStore: createSignStore({ repository, createId: () => `id-${++idCount}` }),
     readStoredSigns: () => readStoredValues(storage, 'sign'),
+    readStoredDrafts: () => readStoredValues(storage, 'signDraft'),
     unreadableKeys: repository.unreadableKeys
   };
 }

@@ -177,6 +177,7 @@ describe('saving', () => {
 test.each([
   ['an emoji with a skin tone', '👍🏽', '1/500'],
   ['a 501st character', 'A'.repeat(501), 'A sign holds 500 characters. Remove 1 to save it.'],
+  ['a huge paste', 'A'.repeat(100000), 'A sign holds 500 characters. Remove 99,500 to save it.'],
   ['a fifth line', FIVE_LINES, 'A sign holds 4 lines. Remove 1 to save it.'],
   [
     'a second line',
@@ -206,6 +207,36 @@ describe('text over a limit', () => {
     await editSignText(FIVE_LINES);
 
     await resizeWindow(WINDOW_SIZES.phoneLandscape);
+
+    expect(getMessageField()).toHaveDisplayValue(FIVE_LINES);
+  });
+
+  test('survives a relaunch', async () => {
+    await relaunchApp(await editSignText(FIVE_LINES));
+
+    await pressButton(matchSignCard('Go team'));
+
+    expect(getMessageField()).toHaveDisplayValue(FIVE_LINES);
+  });
+
+  test('is offered after a relaunch when its sign was never saved', async () => {
+    const services = await launchApp();
+    await pressButton('New sign');
+    await enterText('Message', FIVE_LINES);
+
+    await relaunchApp(services);
+    await pressButton('Keep editing');
+
+    expect(getMessageField()).toHaveDisplayValue(FIVE_LINES);
+  });
+
+  test('opens when the user declines to discard it for a new sign', async () => {
+    const services = await editSignText(FIVE_LINES);
+    await relaunchApp(services);
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await pressButton('New sign');
+    await advanceTime(100);
 
     expect(getMessageField()).toHaveDisplayValue(FIVE_LINES);
   });

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../constants/theme';
+import useEditorNavigation from '../../../hooks/marquee/useEditorNavigation';
+import { isOverLimit } from '../../../libs/signs/signDraft';
+import { useSignDraftStore } from '../../../stores/signDraftStore';
+import Notice from '../../common/Notice';
+
+/** Leads back to over-limit text that was in the editor when the app was closed. */
+export default function OverLimitNotice() {
+  const { t } = useTranslation();
+  const isTextOverLimit = useSignDraftStore(isOverLimit);
+  const showEditor = useEditorNavigation();
+  if (!isTextOverLimit) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      message={t('marquee.list.overLimitDraft')}
+      action={{ label: t('marquee.keepEditing'), onPress: showEditor }}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md }
+});
