@@ -1,32 +1,20 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { COLORS, RADII, SIZES } from '../../../constants/theme';
-import { createSymbolPath } from '../../../libs/signs/symbolPath';
+import { LED_COLORS, SPACING } from '../../../constants/theme';
 import ScalePressable from '../../common/ScalePressable';
+import SignImage from '../../panel/SignImage';
 
-const DOT_SIZE = 3.2;
+/** Holds the tallest symbol, so that all symbols have dots of one size. */
+const ROW_COUNT = 13;
 
-export default function SymbolTile({ character, drawing, onPress }) {
-  const { path, columnCount, rowCount } = createSymbolPath(drawing);
+export default function SymbolTile({ character, onPress }) {
+  const sign = { lines: [character], color: LED_COLORS.yellow };
   return (
-    <ScalePressable aria-label={character} onPress={onPress} style={styles.tile}>
-      <Svg
-        width={columnCount * DOT_SIZE}
-        height={rowCount * DOT_SIZE}
-        viewBox={`0 0 ${columnCount} ${rowCount}`}
-      >
-        <Path d={path} fill={COLORS.accent} />
-      </Svg>
+    <ScalePressable aria-label={character} onPress={onPress}>
+      <SignImage sign={sign} minRowCount={ROW_COUNT} style={styles.image} />
     </ScalePressable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    height: SIZES.rowHeight,
-    borderRadius: RADII.tile,
-    backgroundColor: COLORS.surface
-  }
+  image: { aspectRatio: 1, borderRadius: SPACING.sm }
 });

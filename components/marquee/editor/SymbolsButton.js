@@ -34,11 +34,10 @@ export default function SymbolsButton({ onInsert, style }) {
       <PillButton icon="emoticon-outline" label={label} onPress={openSheet} style={style} />
       <Sheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
         <Grid columnCount={isWide ? 8 : 6} gap={SPACING.xs}>
-          {EMOJI_GLYPHS.map(({ character, drawing }) => (
+          {EMOJI_GLYPHS.map(({ character }) => (
             <SymbolTile
               key={character}
               character={character}
-              drawing={drawing}
               onPress={() => insertSymbol(character)}
             />
           ))}
