@@ -14,7 +14,7 @@ export default function TabletMarquee() {
   const header = (
     <View style={styles.header}>
       <View style={styles.listColumn}>
-        <SignListHeader />
+        <SignListHeader width={LIST_WIDTH} />
       </View>
       <View style={styles.title}>
         <SignTitle />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ROUTES } from '../../../constants/routes';
 import useSignPlayback from '../../../hooks/marquee/useSignPlayback';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
@@ -10,6 +11,7 @@ import Button from '../../common/Button';
 export default function EditorActions({ hasDivider }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const { signDraft } = useStores();
   const hasTextError = useSignDraftStore((state) => state.textError !== null);
   const playSign = useSignPlayback();
@@ -20,7 +22,7 @@ export default function EditorActions({ hasDivider }) {
   }
 
   return (
-    <ActionBar weights={[2, 3]} hasDivider={hasDivider}>
+    <ActionBar weights={hasLargeText ? [1, 1] : [2, 3]} hasDivider={hasDivider}>
       <Button
         variant="secondary"
         icon="export-variant"

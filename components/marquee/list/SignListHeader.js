@@ -1,19 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ROUTES } from '../../../constants/routes';
+import { MAX_FONT_SCALE } from '../../../constants/theme';
+import IconButton from '../../common/IconButton';
 import PillButton from '../../common/PillButton';
 import TabHeader from '../../common/TabHeader';
 
-export default function SignListHeader() {
+/** In points at a font scale of 1. A narrower header has no room for the button's label. */
+const MIN_LABELED_WIDTH = 280;
+
+/** `width` is the header's, and defaults to the window's. */
+export default function SignListHeader({ width }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isNarrow = (width ?? windowWidth) < MIN_LABELED_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const buttonProps = {
+    icon: 'view-grid-outline',
+    label: t('marquee.templates.title'),
+    onPress: () => navigation.navigate(ROUTES.templates)
+  };
+
   return (
     <TabHeader title={t('marquee.title')}>
-      <PillButton
-        icon="view-grid-outline"
-        label={t('marquee.templates.title')}
-        onPress={() => navigation.navigate(ROUTES.templates)}
-      />
+      {isNarrow ? <IconButton isFilled {...buttonProps} /> : <PillButton {...buttonProps} />}
     </TabHeader>
   );
 }
