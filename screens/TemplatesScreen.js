@@ -17,12 +17,17 @@ const MIN_COLUMN_WIDTH = 300;
 const PHONE_IMAGE_HEIGHT = 100;
 const TABLET_IMAGE_HEIGHT = 150;
 
-export default function TemplatesScreen() {
+export default function TemplatesScreen({ navigation }) {
   const { t } = useTranslation();
   const { width, isTablet } = useWindowLayout();
   const { isPro } = useProGate();
   const { addTemplateSign } = useSignCreation();
   const [category, setCategory] = useState(CATEGORIES[0]);
+
+  function chooseTemplate(template) {
+    // The second tap of a double tap arrives while this screen is closing.
+    if (navigation.isFocused()) addTemplateSign(template);
+  }
 
   return (
     <Screen header={<ScreenHeader title={t('marquee.templates.title')} />}>
@@ -35,7 +40,7 @@ export default function TemplatesScreen() {
               template={template}
               isLocked={template.isPro && !isPro}
               imageHeight={isTablet ? TABLET_IMAGE_HEIGHT : PHONE_IMAGE_HEIGHT}
-              onPress={() => addTemplateSign(template)}
+              onPress={() => chooseTemplate(template)}
             />
           ))}
         </Grid>

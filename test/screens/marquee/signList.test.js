@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enterText, launchApp, pressButton, selectOption } from '../../support/app';
 import { buyPro, launchAsPro } from '../../support/pro';
 import { createSign, createSigns, matchSignCard } from '../../support/signs';
@@ -89,6 +89,19 @@ describe('templates', () => {
     expect(readStoredSigns(services)).toMatchObject([
       { templateId: 'halfPrice', gradient: 'flame' }
     ]);
+  });
+
+  test('a double tap adds one sign', async () => {
+    const services = await launchApp();
+    await pressButton('Browse templates');
+    const card = screen.getByRole('button', { name: 'Encore' });
+
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+
+    expect(readStoredSigns(services)).toHaveLength(1);
   });
 
   test('leaving its editor returns to the list', async () => {
