@@ -1,7 +1,12 @@
 const pendingTasks = new Set();
 let frameRequestId = null;
+let postponementTimer = null;
 
 function runNextTask() {
+  if (postponementTimer !== null) {
+    frameRequestId = requestAnimationFrame(runNextTask);
+    return;
+  }
   const [task] = pendingTasks;
   pendingTasks.delete(task);
   if (pendingTasks.size > 0) frameRequestId = requestAnimationFrame(runNextTask);
@@ -17,4 +22,12 @@ export function scheduleFrameTask(task) {
     pendingTasks.delete(task);
     if (pendingTasks.size === 0) cancelAnimationFrame(frameRequestId);
   };
+}
+
+/** Runs no task for the next `delayMs`. */
+export function postponeFrameTasks(delayMs) {
+  clearTimeout(postponementTimer);
+  postponementTimer = setTimeout(() => {
+    postponementTimer = null;
+  }, delayMs);
 }

@@ -2,23 +2,25 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createLruCache } from '../../libs/marquee/lruCache';
 import { scheduleFrameTask } from './frameQueue';
 
-const MAX_CACHED_IMAGE_COUNT = 120;
+const MAX_CACHED_IMAGE_COUNT = 200;
 
 const uriCache = createLruCache(MAX_CACHED_IMAGE_COUNT);
 
 /**
  * Returns the URI that `renderImage` gives for `cacheKey`. A picture that is not cached is rendered
  * in a later display frame, and never if its view unmounts first, as in a fast scroll. Until then
- * the result is the previous picture, or null. A null `cacheKey` renders nothing.
+ * the result is the previous picture, or undefined. A null `cacheKey` renders nothing.
  */
 export default function useStillImage(cacheKey, renderImage) {
-  const [latestUri, setLatestUri] = useState(null);
-  const loadImage = useEffectEvent(() => setLatestUri(uriCache.getOrCreate(cacheKey, renderImage)));
+  const cachedUri = uriCache.get(cacheKey);
+  const [latestUri, setLatestUri] = useState(cachedUri);
+  if (cachedUri && cachedUri !== latestUri) setLatestUri(cachedUri);
 
-  useEffect(() => {
-    if (cacheKey === null) return undefined;
-    return scheduleFrameTask(() => loadImage());
-  }, [cacheKey]);
+  const requestImage = useEffectEvent(() => {
+    if (cacheKey === null || cachedUri) return undefined;
+    return scheduleFrameTask(() => setLatestUri(uriCache.getOrCreate(cacheKey, renderImage)));
+  });
+  useEffect(() => requestImage(), [cacheKey]);
 
-  return uriCache.get(cacheKey) ?? latestUri;
+  return latestUri;
 }

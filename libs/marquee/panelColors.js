@@ -40,11 +40,10 @@ function computeColumnColors({ colorMode, color, gradient }, background, columnC
   if (colorMode !== 'gradient' || !gradient) {
     return new Array(columnCount).fill(toChannels(ensureContrast(tinycolor(color), background)));
   }
+  const stops = GRADIENT_STOPS[gradient].map((stop) => tinycolor(stop));
   return Array.from({ length: columnCount }, (_, column) => {
     const position = column / Math.max(1, columnCount - 1);
-    return toChannels(
-      ensureContrast(sampleGradient(GRADIENT_STOPS[gradient], position), background)
-    );
+    return toChannels(ensureContrast(sampleGradient(stops, position), background));
   });
 }
 

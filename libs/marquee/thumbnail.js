@@ -10,6 +10,8 @@ const PREFERRED_DOT_SIZE = 3.6;
 const MIN_DOT_SIZE = 2.3;
 /** Wrapping must enlarge the dots by this factor, which an orphaned emoji or short word does not. */
 const MIN_WRAPPING_GAIN = 1.25;
+/** In UTF-16 code units. No thumbnail holds more, so the rest of a text is never laid out. */
+const MAX_TEXT_LENGTH = 120;
 
 function selectGrid(paragraphs, { width, height }) {
   const unwrappedGrid = fitUnwrappedGrid(paragraphs, width / height);
@@ -20,17 +22,23 @@ function selectGrid(paragraphs, { width, height }) {
   return wrappingGain >= MIN_WRAPPING_GAIN ? wrappedGrid : unwrappedGrid;
 }
 
+function layoutTextStart({ sign: { lines, mirror }, patterns, box }) {
+  const textStart = lines.join(' ').slice(0, MAX_TEXT_LENGTH);
+  return layoutPanel({ sign: { lines: [textStart], mirror, textSize: 'medium' }, patterns, box });
+}
+
 /**
  * Lays out a still picture: the whole text if it stays legible, otherwise its start on one line.
  * `box` is `{ width, height }` in points, with an optional `minRowCount`.
  */
-export function layoutThumbnail({ sign: { lines, mirror }, patterns = [], box }) {
+export function layoutThumbnail({ sign, patterns = [], box }) {
+  const { lines, mirror } = sign;
+  if (lines.join(' ').length > MAX_TEXT_LENGTH) return layoutTextStart({ sign, patterns, box });
+
   const { width, height, minRowCount = DEFAULT_MIN_ROW_COUNT } = box;
   const { columnCount, rowCount } = selectGrid(shapeText(lines, patterns).paragraphs, box);
-  if (width / columnCount < MIN_DOT_SIZE) {
-    const singleLineSign = { lines: [lines.join(' ')], mirror, textSize: 'medium' };
-    return layoutPanel({ sign: singleLineSign, patterns, box });
-  }
+  if (width / columnCount < MIN_DOT_SIZE) return layoutTextStart({ sign, patterns, box });
+
   const grid = fitGrid(width / height, columnCount, Math.max(minRowCount, rowCount));
   return layoutSign({ lines, mirror, holdStill: true }, { ...grid, patterns });
 }

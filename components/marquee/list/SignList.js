@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import useRevealedRow from '../../../hooks/marquee/useRevealedRow';
 import useSignListActions from '../../../hooks/marquee/useSignListActions';
+import useFastScrollHandler from '../../../hooks/panel/useFastScrollHandler';
 import useCurrentTime from '../../../hooks/useCurrentTime';
 import useWindowLayout from '../../../hooks/useWindowLayout';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
@@ -18,6 +19,7 @@ import SignListItem, { ITEM_GAP, ITEM_HEIGHT } from './SignListItem';
 
 /** Midnight falls on a quarter of an hour in every time zone. */
 const DATE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 function getItemLayout(_signs, index) {
   return { index, length: ITEM_HEIGHT, offset: index * ITEM_HEIGHT };
@@ -31,6 +33,7 @@ export default function SignList() {
   const nowMs = useCurrentTime({ intervalMs: DATE_REFRESH_INTERVAL_MS });
   const actions = useSignListActions();
   const setRevealedRow = useRevealedRow();
+  const handleScroll = useFastScrollHandler();
   const listRef = useRef(null);
   // `sheet.sign` outlives `sheet.name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({ name: null, sign: null });
@@ -68,6 +71,8 @@ export default function SignList() {
         maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScrollBeginDrag={() => setRevealedRow(null)}
         contentContainerStyle={styles.content}
         ListEmptyComponent={

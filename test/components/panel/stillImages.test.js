@@ -1,8 +1,9 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import DotStyleImage from '../../../components/panel/DotStyleImage';
 import SignImage from '../../../components/panel/SignImage';
+import useFastScrollHandler from '../../../hooks/panel/useFastScrollHandler';
 
 jest.unmock('../../../hooks/panel/dataUri');
 
@@ -56,6 +57,35 @@ describe('SignImage', () => {
     await waitForRendering();
     render(<SignImage sign={{ lines: ['SKIPPED'] }} />);
     expect(getImageUri()).toBeUndefined();
+  });
+});
+
+describe('in a scrolling list', () => {
+  async function renderWhileScrolling(text, pointsPerFrame) {
+    const handleScroll = renderHook(useFastScrollHandler).result.current;
+    handleScroll({ nativeEvent: { contentOffset: { y: 0 } } });
+    await act(() => jest.advanceTimersByTimeAsync(16));
+    render(<SignImage sign={{ lines: [text] }} />);
+    for (let frameIndex = 1; frameIndex <= 10; frameIndex++) {
+      handleScroll({ nativeEvent: { contentOffset: { y: frameIndex * pointsPerFrame } } });
+      await act(() => jest.advanceTimersByTimeAsync(16));
+    }
+  }
+
+  test('a picture is rendered during a slow scroll', async () => {
+    await renderWhileScrolling('SLOW', 10);
+    expect(getImageUri()).toMatch(/^data:image\/jpeg/);
+  });
+
+  test('no picture is rendered during a fast scroll', async () => {
+    await renderWhileScrolling('FAST', 50);
+    expect(getImageUri()).toBeUndefined();
+  });
+
+  test('a picture is rendered after a fast scroll', async () => {
+    await renderWhileScrolling('LATER', 50);
+    await waitForRendering();
+    expect(getImageUri()).toMatch(/^data:image\/jpeg/);
   });
 });
 

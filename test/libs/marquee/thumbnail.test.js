@@ -40,6 +40,10 @@ test('wraps text that would be small on one line', () => {
   );
 });
 
-test('shows the start of a long text on one line', () => {
+test('shows the start of 500 characters', () => {
+  expect(drawThumbnail(['PLAY LOUDER '.padEnd(500, 'X')])).toEqual(drawText('PLAY LOUDER'));
+});
+
+test('shows the start of four lines on one line', () => {
   expect(drawThumbnail(['PLAY', 'LOUDER', 'ALL', 'NIGHT'])).toEqual(drawText('PLAY LOUDER'));
 });
