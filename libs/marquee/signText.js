@@ -8,6 +8,8 @@ const INVISIBLE_CHARACTERS =
   /[\0-\b\x0E-\x1F\x7F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]/g;
 // Joiners and variation selectors that follow no character, as a deleted emoji can leave behind.
 const ORPHANED_MODIFIERS = /(^|\s)[\uFE0E\uFE0F\u200C\u200D]+/g;
+// Combining marks do not count as characters, so Unicode's stream-safe limit of 30 bounds a run.
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
 
 /**
  * Converts typed or pasted `text` to a Sign's `lines`: in NFC, with a plain space for each other
@@ -17,6 +19,7 @@ export function parseSignText(text) {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(ORPHANED_MODIFIERS, '$1')
+    .replace(EXCESS_COMBINING_MARKS, '$1')
     .normalize('NFC')
     .trim()
     .split(LINE_BREAK)

@@ -39,3 +39,7 @@ describe('findSignTextError', () => {
     expect(findSignTextError(lines)).toBe(expected);
   });
 });
+
+test('keeps at most 30 combining marks on a character', () => {
+  expect(parseSignText(`Q${'\u0301'.repeat(1000)}`)).toEqual([`Q${'\u0301'.repeat(30)}`]);
+});
