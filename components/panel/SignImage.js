@@ -9,12 +9,12 @@ import { layoutThumbnail } from '../../libs/marquee/thumbnail';
 import PanelContainer from './PanelContainer';
 
 /** A cached still picture of `sign` that fills the box given by `style`. */
-export default function SignImage({ sign, patterns, minRowCount, style }) {
+export default function SignImage({ sign, patterns, style }) {
   const [size, handleLayout] = useMeasuredSize();
   const styledSign = { ...DEFAULT_SIGN_STYLE, ...sign };
   const { dotStyle, colorMode, color, gradient, bgColor } = styledSign;
   const appearance = { dotStyle, colorMode, color, gradient, bgColor };
-  const specJson = size && serializePanelSpec({ sign, patterns, box: { ...size, minRowCount } });
+  const specJson = size && serializePanelSpec({ sign, patterns, box: size });
 
   const uri = useStillImage(specJson && specJson + JSON.stringify(appearance), () => {
     const layout = layoutThumbnail(JSON.parse(specJson));

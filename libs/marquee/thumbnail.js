@@ -3,7 +3,7 @@ import { fitGrid, fitUnwrappedGrid, fitWrappedGrid } from './panelGrid';
 import { layoutPanel } from './panelSpec';
 import { shapeText } from './shaping';
 
-const DEFAULT_MIN_ROW_COUNT = 11;
+const MIN_ROW_COUNT = 11;
 /** In points. Text that has dots of this size without wrapping is never wrapped. */
 const PREFERRED_DOT_SIZE = 3.6;
 /** In points. A thumbnail shows only the start of a text that would need smaller dots. */
@@ -29,16 +29,16 @@ function layoutTextStart({ sign: { lines, mirror }, patterns, box }) {
 
 /**
  * Lays out a still picture: the whole text if it stays legible, otherwise its start on one line.
- * `box` is `{ width, height }` in points, with an optional `minRowCount`.
+ * `box` is `{ width, height }` in points.
  */
 export function layoutThumbnail({ sign, patterns = [], box }) {
   const { lines, mirror } = sign;
   if (lines.join(' ').length > MAX_TEXT_LENGTH) return layoutTextStart({ sign, patterns, box });
 
-  const { width, height, minRowCount = DEFAULT_MIN_ROW_COUNT } = box;
+  const { width, height } = box;
   const { columnCount, rowCount } = selectGrid(shapeText(lines, patterns).paragraphs, box);
   if (width / columnCount < MIN_DOT_SIZE) return layoutTextStart({ sign, patterns, box });
 
-  const grid = fitGrid(width / height, columnCount, Math.max(minRowCount, rowCount));
+  const grid = fitGrid(width / height, columnCount, Math.max(MIN_ROW_COUNT, rowCount));
   return layoutSign({ lines, mirror, holdStill: true }, { ...grid, patterns });
 }

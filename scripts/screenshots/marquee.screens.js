@@ -43,7 +43,7 @@ test('sign list', async ({ app, page, captureScreen }) => {
   await captureScreen('marquee-rename');
 });
 
-test('sign editor', async ({ app, captureScreen }) => {
+test('sign editor', async ({ app, page, captureScreen }) => {
   await app.launch({ sign: SIGNS });
   await app.pressButton(matchSignCard('Go team'));
   await captureScreen('editor');
@@ -58,6 +58,7 @@ test('sign editor', async ({ app, captureScreen }) => {
   await captureScreen('editor-color-picker');
   await app.pressButton('Done');
   await app.pressButton('Symbols');
+  await page.getByRole('button').last().locator('img').waitFor();
   await captureScreen('editor-symbols');
 });
 
