@@ -1,11 +1,16 @@
 import * as Speech from 'expo-speech';
+import { createSerialQueue } from '../libs/serialQueue';
+
+// Calls run in order, so that the second of two quick utterances stops the first.
+const enqueueOperation = createSerialQueue();
+
+async function replaceUtterance(text, language) {
+  await Speech.stop();
+  // On iOS, a system-managed audio session lets the user's music continue.
+  Speech.speak(text, { language, useApplicationAudioSession: false });
+}
 
 export default {
-  /** Speaks `text` in `language`, replacing any utterance in progress. */
-  async speakText(text, language) {
-    await Speech.stop();
-    // A system-managed audio session ducks the user's music instead of stopping it.
-    Speech.speak(text, { language, useApplicationAudioSession: false });
-  },
-  stopSpeaking: Speech.stop
+  speakText: (text, language) => enqueueOperation(() => replaceUtterance(text, language)),
+  stopSpeaking: () => enqueueOperation(Speech.stop)
 };
