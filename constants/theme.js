@@ -38,7 +38,7 @@ export const SIZES = {
   buttonHeight: 52,
   rowHeight: 52,
   sheetMaxWidth: 520,
-  contentMaxWidth: 720,
+  contentMaxWidth: 840,
   tabletMinWidth: 600
 };
 
