@@ -47,7 +47,11 @@ export default function FullScreenControls({
         style={StyleSheet.absoluteFill}
       />
       {isVisible && (
-        <Animated.View exiting={FadeOut} style={[styles.overlay, safeAreaPadding]}>
+        <Animated.View
+          exiting={FadeOut}
+          pointerEvents="box-none"
+          style={[styles.overlay, safeAreaPadding]}
+        >
           <View
             onTouchStart={() => setIsTouched(true)}
             onTouchEnd={() => setIsTouched(false)}
@@ -71,7 +75,7 @@ export default function FullScreenControls({
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0 },
   controls: { flex: 1, padding: SPACING.lg, pointerEvents: 'box-none' },
   bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' }
 });

@@ -18,10 +18,12 @@ export default function Notice({ tone = 'info', message, action, style }) {
   return (
     <View style={[styles.notice, { backgroundColor: applyOpacity(color, 0.12) }, style]}>
       <Icon name={icon} color={color} size={20} />
-      <AppText role="alert" variant="caption" style={styles.message}>
-        {message}
-      </AppText>
-      {action && <TextButton textVariant="captionStrong" color={color} {...action} />}
+      <View style={styles.content}>
+        <AppText role="alert" variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+        {action && <TextButton textVariant="captionStrong" color={color} {...action} />}
+      </View>
     </View>
   );
 }
@@ -34,5 +36,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.tile
   },
-  message: { flex: 1, paddingVertical: SPACING.md }
+  // The action wraps below a message that would otherwise be narrower than its flexBasis.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end'
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: SPACING.md }
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS } from '../../constants/theme';
 import { applyOpacity } from '../../libs/color/colors';
@@ -6,7 +7,7 @@ import { getSegmentLayers, measureSegmentText } from '../../libs/text/segmentTex
 const MAX_GLOW_RADIUS = 24;
 
 /** Seven-segment `text`, `size` points high. A space in `text` is an unlit digit. */
-export default function SegmentDigits({ text, size, color, label = text.trim(), style }) {
+function SegmentDigits({ text, size, color, label = text.trim(), style }) {
   const { litText, unlitText } = getSegmentLayers(text);
   const width = measureSegmentText(text) * size;
   const glowRadius = Math.min(size / 6, MAX_GLOW_RADIUS);
@@ -36,6 +37,8 @@ export default function SegmentDigits({ text, size, color, label = text.trim(), 
     </View>
   );
 }
+
+export default memo(SegmentDigits);
 
 const styles = StyleSheet.create({
   layer: {
