@@ -6,7 +6,6 @@ const FULL_SPILL = 0.85;
 const UNLIT_SPILL_LOSS = 0.5;
 /** Within a stroke, two of the four dots around a corner are lit. */
 const TYPICAL_SPILL = 0.5;
-/** One rounding threshold per pixel row. A pattern along the row would break up LZW's runs. */
 const DITHER_THRESHOLDS = [0.25, 0.75];
 
 /** A smoothstep, for each spill from 0 to 255. */
@@ -15,8 +14,16 @@ const SPILL_CURVE = Array.from({ length: 256 }, (_, spill) => {
   return position * position * (3 - 2 * position);
 });
 
-function getRoundingThreshold(y, isDithered) {
-  return isDithered ? DITHER_THRESHOLDS[y % DITHER_THRESHOLDS.length] : 0.5;
+/**
+ * Returns each pixel's rounding threshold. Dithering is a checkerboard in a lit dot. In the faint
+ * glow it alternates by row, which keeps the runs of equal pixels that LZW compresses.
+ */
+function listThresholds({ size, coverage }, { isDithered, isLit }) {
+  if (!isDithered) return new Array(size * size).fill(0.5);
+  return Array.from(coverage, (opacity, index) => {
+    const [x, y] = [index % size, Math.floor(index / size)];
+    return DITHER_THRESHOLDS[(isLit && opacity > 0 ? x + y : y) % 2];
+  });
 }
 
 function scaleOpacities(opacityMap, factor) {
@@ -30,9 +37,11 @@ function listColumnsByRow(size, isIncluded) {
 }
 
 /** Composites the unlit dot, spill, bloom and lit dot as the on-screen panel's shader does. */
-export function createPanelShader({ sprite, colors }, toneScale, isDithered) {
+function createPixelShader({ sprite, colors }, toneScale, isDithered) {
   const { rampStarts, glowStepCount, stepPositions } = toneScale;
   const { size } = sprite;
+  const unlitThresholds = listThresholds(sprite, { isDithered, isLit: false });
+  const litThresholds = listThresholds(sprite, { isDithered, isLit: true });
   const coverage = scaleOpacities(sprite.coverage, 1);
   const bloom = scaleOpacities(sprite.bloom, colors.glow);
   const core = scaleOpacities(sprite.core, colors.glow);
@@ -42,17 +51,14 @@ export function createPanelShader({ sprite, colors }, toneScale, isDithered) {
   const glowRampStarts = coverage.map(
     (opacity) => rampStarts[Math.round(opacity * (rampStarts.length - 1))]
   );
-  const allColumns = listColumnsByRow(size, () => true);
-  const uncoveredColumns = listColumnsByRow(size, (index) => coverage[index] < 1);
-  const dotsByBrightness = new Map();
 
-  function shadePixels(tones, columnsByRow, fields) {
+  return function shadePixels(tones, columnsByRow, fields) {
     const [brightness, topLeft, bottomLeft, topRight, bottomRight] = fields;
+    const thresholds = brightness === 0 ? unlitThresholds : litThresholds;
     for (let y = 0; y < size; y++) {
       const leftSpill = 255 * (topLeft + ((bottomLeft - topLeft) * (y + 0.5)) / size);
       const rightSpill = 255 * (topRight + ((bottomRight - topRight) * (y + 0.5)) / size);
       const spillSlope = (rightSpill - leftSpill) / size;
-      const threshold = getRoundingThreshold(y, isDithered);
       const columns = columnsByRow[y];
       for (let position = 0; position < columns.length; position++) {
         const x = columns[position];
@@ -61,12 +67,22 @@ export function createPanelShader({ sprite, colors }, toneScale, isDithered) {
         const dot = coverage[index] * brightness;
         const light = 1 - (1 - spill) * (1 - bloom[index] * brightness) * (1 - dot);
         const intensity = light + dot * core[index];
-        const step = (stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + threshold) | 0;
+        const step =
+          (stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + thresholds[index]) | 0;
         tones[index] = step <= glowStepCount ? glowRampStarts[index] + step : step;
       }
     }
     return tones;
-  }
+  };
+}
+
+/** Shades a cell of an opaque export. */
+export function createPanelShader(scene, toneScale, isDithered) {
+  const { size, coverage } = scene.sprite;
+  const shadePixels = createPixelShader(scene, toneScale, isDithered);
+  const allColumns = listColumnsByRow(size, () => true);
+  const uncoveredColumns = listColumnsByRow(size, (index) => coverage[index] < 255);
+  const dotsByBrightness = new Map();
 
   function shadeWholeCell(fields) {
     return shadePixels(new Uint8Array(size * size), allColumns, fields);
@@ -87,6 +103,7 @@ export function createPanelShader({ sprite, colors }, toneScale, isDithered) {
 
 /** Shades the lit dot alone. Every other pixel gets the index after the last tone. */
 export function createCutoutShader({ sprite, colors }, { tones, stepPositions }, isDithered) {
+  const thresholds = listThresholds(sprite, { isDithered, isLit: true });
   const core = scaleOpacities(sprite.core, colors.glow);
   // Relative to the peak, so that a dot of a few pixels does not vanish.
   const minCoverage = sprite.coverage.reduce((max, opacity) => Math.max(max, opacity)) / 2;
@@ -96,8 +113,7 @@ export function createCutoutShader({ sprite, colors }, { tones, stepPositions },
     return sprite.coverage.map((opacity, index) => {
       if (opacity < minCoverage) return tones.length;
       const intensity = brightness * (1 + core[index]);
-      const threshold = getRoundingThreshold(Math.floor(index / sprite.size), isDithered);
-      return stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + threshold;
+      return stepPositions[(intensity * INTENSITY_RESOLUTION) | 0] + thresholds[index];
     });
   };
 }

@@ -3,12 +3,12 @@ const LARGE_CELL_SIZE = 32;
 /** A gradient spends the palette on hues, so it has few steps and dithers those of a large cell. */
 const SHADING = {
   solid: {
-    small: { stepCounts: { glow: 6, edge: 4, core: 6 }, isDithered: false },
-    large: { stepCounts: { glow: 9, edge: 4, core: 9 }, isDithered: false }
+    small: { stepCounts: { glow: 6, edge: 4, core: 6, unlitEdge: 2 }, isDithered: false },
+    large: { stepCounts: { glow: 9, edge: 4, core: 9, unlitEdge: 1 }, isDithered: false }
   },
   gradient: {
-    small: { stepCounts: { glow: 4, edge: 3, core: 4 }, isDithered: false },
-    large: { stepCounts: { glow: 3, edge: 4, core: 4 }, isDithered: true }
+    small: { stepCounts: { glow: 4, edge: 3, core: 4, unlitEdge: 2 }, isDithered: false },
+    large: { stepCounts: { glow: 3, edge: 4, core: 4, unlitEdge: 1 }, isDithered: true }
   }
 };
 

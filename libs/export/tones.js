@@ -4,7 +4,6 @@
 
 /** The brightest glow between dots. Above it, the light hides the unlit dot beneath. */
 const GLOW_INTENSITY = 0.2;
-const UNLIT_SHARES = [0, 0.5, 1];
 
 /** Entries of `stepPositions` per unit of intensity. */
 export const INTENSITY_RESOLUTION = 256;
@@ -24,8 +23,8 @@ function findStepPosition(intensities, intensity) {
 
 /**
  * Returns the `tones` of a scene, one ramp of intensities per unlit share. `stepCounts` divides the
- * `glow` between dots, a dot's `edge` and its `core`. A tone's index is the ramp's entry in
- * `rampStarts` plus a step; all ramps but the first end at step `glowStepCount`.
+ * `glow` between dots, a lit dot's `edge` and `core`, and the `unlitEdge`. A tone's index is the
+ * ramp's entry in `rampStarts` plus a step; all ramps but the first end at step `glowStepCount`.
  */
 export function createToneScale({ sprite, colors }, stepCounts) {
   const maxCore = sprite.core.reduce((max, opacity) => Math.max(max, opacity)) / 255;
@@ -36,7 +35,8 @@ export function createToneScale({ sprite, colors }, stepCounts) {
     ...listSteps(Math.sqrt(GLOW_INTENSITY), 1, stepCounts.edge).map((root) => root * root),
     ...listSteps(1, 1 + colors.glow * maxCore, stepCounts.core)
   ];
-  const ramps = UNLIT_SHARES.map((unlitShare) =>
+  const unlitShares = [0, ...listSteps(0, 1, stepCounts.unlitEdge)];
+  const ramps = unlitShares.map((unlitShare) =>
     (unlitShare === 0 ? intensities : glowIntensities).map((intensity) => ({
       unlitShare,
       intensity

@@ -7,7 +7,7 @@ import { iterateFrameRuns } from './timeline';
 import { computeToneColor, createToneScale } from './tones';
 
 /** With the glow's three ramps, as many tones as a byte can index. */
-const STEP_COUNTS = { glow: 44, edge: 60, core: 60 };
+const STEP_COUNTS = { glow: 44, edge: 60, core: 60, unlitEdge: 2 };
 /** Every dot switches on and off in place, which motion compensation predicts badly. */
 const BITS_PER_PIXEL = 0.15;
 const MIN_BIT_RATE = 1500000;

@@ -21,6 +21,12 @@ export function exportAndDecode(options) {
   return decodeGif(Buffer.concat(Array.from(encodeGif(options), ({ bytes }) => bytes)));
 }
 
+export function computeMeanDifference(first, second) {
+  return (
+    first.reduce((sum, value, index) => sum + Math.abs(value - second[index]), 0) / first.length
+  );
+}
+
 export function getPixel(rgba, width, x, y) {
   const offset = 4 * (y * width + x);
   return [...rgba.subarray(offset, offset + 4)];

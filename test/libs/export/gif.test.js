@@ -3,6 +3,7 @@ import { DOT_STYLES } from '../../../constants/sign';
 import { encodeGif } from '../../../libs/export/gif';
 import { renderVideoFrames } from '../../../libs/export/video';
 import {
+  computeMeanDifference,
   createOptions,
   exportAndDecode,
   getPixel,
@@ -15,12 +16,6 @@ const LETTER_F = ['#####', '#....', '#....', '####.', '#....', '#....', '#....']
 const SLOW_LETTER = { lines: ['F'], speed: 1 };
 const TRANSPARENT = [0, 0, 0, 0];
 const WATERMARK_PLATE = [38, 41, 50, 255];
-
-function computeMeanDifference(first, second) {
-  return (
-    first.reduce((sum, value, index) => sum + Math.abs(value - second[index]), 0) / first.length
-  );
-}
 
 /** Returns the RGBA pixels at the end of the GIF and at the end of the video. */
 function renderLastPictures(options) {
