@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'space-between' },
   sideBySide: { flexDirection: 'row' },
   stage: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, marginBottom: SPACING.md },
-  largeStage: { flex: 1.2 },
+  largeStage: { flex: 1.2, minHeight: 96 },
   sideColumn: { flex: 1, maxWidth: 440 },
   bottomColumn: { flexShrink: 1 },
   content: { justifyContent: 'center', paddingBottom: SPACING.md },

@@ -26,11 +26,16 @@ export default function ExportResult({ file, options, onChangeOptions }) {
   const isSaved = saveStatus === 'saved';
 
   const preview = (
-    <View accessible role="img" aria-label={t('export.preview', { format })} style={styles.preview}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('export.preview', { format })}
+      style={[styles.preview, { backgroundColor: options.sign.bgColor }]}
+    >
       <FilePreview uri={file.uri} isTransparent={options.transparent} />
     </View>
   );
-  const settingsAction = { label: t('common.openSettings'), onPress: () => links.openSettings() };
+  const settingsAction = { label: t('export.allowPhotos'), onPress: () => links.openSettings() };
   const notice = error && (
     <Notice
       tone="danger"
@@ -42,7 +47,6 @@ export default function ExportResult({ file, options, onChangeOptions }) {
     <ActionBar weights={[1, 1.6]}>
       <Button
         variant="secondary"
-        icon="export-variant"
         label={t('export.share')}
         isBusy={isSharing}
         onPress={shareFile}
@@ -50,12 +54,7 @@ export default function ExportResult({ file, options, onChangeOptions }) {
       {isSaved ? (
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       ) : (
-        <Button
-          icon="tray-arrow-down"
-          label={t('export.save')}
-          isBusy={saveStatus === 'saving'}
-          onPress={saveFile}
-        />
+        <Button label={t('export.save')} isBusy={saveStatus === 'saving'} onPress={saveFile} />
       )}
     </ActionBar>
   );

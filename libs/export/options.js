@@ -1,3 +1,4 @@
+import tinycolor from 'tinycolor2';
 import { FREE_EXPORT_OPTIONS, MAX_DURATION_S } from '../../constants/export';
 import { BLINK_PERIOD_MS } from '../marquee/blink';
 import { layoutSign } from '../marquee/layout';
@@ -19,6 +20,11 @@ function getDefaultDurationS(sign, loopDurationS) {
   return Math.min(MAX_DURATION_S, unitCount * unitS);
 }
 
+/** Dots fade into the background as they blink, so a removed background must leave no tint. */
+function neutralizeBackground(sign) {
+  return { ...sign, bgColor: tinycolor(sign.bgColor).isDark() ? '#000000' : '#FFFFFF' };
+}
+
 /**
  * Applies the limits of the tier and the format to the user's `selection`. Returns the encoders'
  * `options`, their `geometry`, and the `loopDurationS` that the whole message takes.
@@ -27,9 +33,11 @@ export function resolveExportOptions(selection, { sign, patterns, isPro }) {
   const allowed = { ...selection, ...(isPro ? {} : FREE_EXPORT_OPTIONS), sign, patterns };
   const geometry = computeExportGeometry(allowed);
   const loopDurationS = computeLoopDurationS(allowed, geometry);
+  const transparent = allowed.transparent && allowed.format === 'gif';
   const options = {
     ...allowed,
-    transparent: allowed.transparent && allowed.format === 'gif',
+    transparent,
+    sign: transparent ? neutralizeBackground(sign) : sign,
     durationS: allowed.durationS ?? getDefaultDurationS(sign, loopDurationS)
   };
   return { options, geometry, loopDurationS };

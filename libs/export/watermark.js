@@ -20,3 +20,12 @@ export function createWatermark(imageSize) {
     height
   };
 }
+
+/** Returns an SVG path with one unit square for each pixel of the watermark's text. */
+export function traceWatermarkText({ pixels, left, top, width }) {
+  const traceSquare = (index) =>
+    `M${left + (index % width)} ${top + Math.floor(index / width)}h1v1h-1z`;
+  return Array.from(pixels, (pixel, index) =>
+    pixel === WATERMARK_TEXT_INDEX ? traceSquare(index) : ''
+  ).join('');
+}

@@ -13,7 +13,7 @@ test('free export', async ({ app, page, captureScreen }) => {
 
   await page.evaluate(() => {
     window.dotglow.files.setFreeBytes(Infinity);
-    window.resumeWrites = window.dotglow.files.pauseWrites(100);
+    window.resumeWrites = window.dotglow.files.pauseWrites(60);
   });
   await app.pressButton('Try again');
   await captureScreen('export-progress');

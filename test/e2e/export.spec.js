@@ -35,6 +35,21 @@ test('acceptance check 11: pro restore', async ({ app }) => {
   await expect(app.getControl('button', 'Create MP4')).toBeEnabled();
 });
 
+test('a double tap on Create does not cancel the export', async ({ app, page }) => {
+  await openExport(app);
+  await page.evaluate(() => {
+    window.resumeWrites = window.dotglow.files.pauseWrites(5);
+  });
+  await app.getControl('button', 'Create GIF').click();
+  await app.getControl('button', 'Cancel').waitFor();
+
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.evaluate(() => window.resumeWrites());
+
+  await expect(app.getText('Your GIF is ready')).toBeVisible();
+});
+
 test('the browser decodes a shared GIF to the same pixels as omggif', async ({ app, page }) => {
   await openExport(app, { style: { colorMode: 'gradient', gradient: 'rainbow' } });
   await createFile(app, 'GIF');

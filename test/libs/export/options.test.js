@@ -36,3 +36,10 @@ test('with Pro, an export has no watermark', () => {
 test('an MP4 is never transparent', () => {
   expect(resolveOptions({ format: 'mp4', transparent: true }).transparent).toBe(false);
 });
+
+test.each([
+  ['#101840', '#000000'],
+  ['#FFE03B', '#FFFFFF']
+])('a transparent GIF of a sign on %s is shaded against %s', (bgColor, expectedColor) => {
+  expect(resolveOptions({ sign: { bgColor }, transparent: true }).sign.bgColor).toBe(expectedColor);
+});

@@ -100,6 +100,28 @@ describe('the Pro gate', () => {
   });
 });
 
+describe('the live preview', () => {
+  test('shows the watermark without Pro', async () => {
+    await openExport();
+
+    expect(screen.getByTestId('watermark')).toBeVisible();
+  });
+
+  test('has no watermark with Pro', async () => {
+    await openExport({ isPro: true });
+
+    expect(screen.queryByTestId('watermark')).toBeNull();
+  });
+
+  test('shows a transparent background as a checkerboard', async () => {
+    await openExport();
+
+    await toggleSwitch('Transparent background');
+
+    expect(screen.getByTestId('checkerboard')).toBeVisible();
+  });
+});
+
 describe('the duration', () => {
   test('offers the whole message when it is too short', async () => {
     await openExport({ sign: createSign({ speed: 2 }) });
@@ -188,6 +210,17 @@ describe('a finished GIF', () => {
       'file:///exports/1/Dotglow-Go-team.gif',
       'image/gif'
     );
+  });
+
+  test('offers the system settings when Photos is denied', async () => {
+    const { photos, links } = await createGif();
+    const openSettings = jest.spyOn(links, 'openSettings');
+    photos.setOutcome('denied');
+
+    await pressButton('Save to Photos');
+    await pressButton('Allow');
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('can be saved again after a failed save', async () => {
