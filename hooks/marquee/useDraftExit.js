@@ -16,7 +16,7 @@ function createDiscardDialog(t) {
       lineLimit: MAX_LINE_COUNT
     }),
     confirmLabel: t('marquee.editor.discard.confirm'),
-    cancelLabel: t('marquee.keepEditing'),
+    cancelLabel: t('marquee.editor.discard.cancel'),
     isDestructive: true
   };
 }

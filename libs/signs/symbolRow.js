@@ -1,7 +1,7 @@
 import { computeFrame } from '../marquee/frame';
 import { layoutSign } from '../marquee/layout';
 
-/** Dots along each side of a tile: the largest symbol and a margin. */
+/** Dots along each side of a tile: the width of the widest symbol. */
 const TILE_DOT_COUNT = 13;
 const TILE_GRID = { columnCount: TILE_DOT_COUNT, rowCount: TILE_DOT_COUNT };
 

@@ -17,7 +17,7 @@ export default function OverLimitNotice() {
     <Notice
       tone="warning"
       message={t('marquee.list.overLimitDraft')}
-      action={{ label: t('marquee.keepEditing'), onPress: showEditor }}
+      action={{ label: t('marquee.list.editDraft'), onPress: showEditor }}
       style={styles.notice}
     />
   );

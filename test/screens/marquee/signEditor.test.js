@@ -225,7 +225,7 @@ describe('text over a limit', () => {
     await enterText('Message', FIVE_LINES);
 
     await relaunchApp(services);
-    await pressButton('Keep editing');
+    await pressButton('Edit');
 
     expect(getMessageField()).toHaveDisplayValue(FIVE_LINES);
   });
