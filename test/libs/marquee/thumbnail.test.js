@@ -29,6 +29,12 @@ test('does not wrap only an emoji', () => {
   expect(drawThumbnail(['FRESH COFFEE ☕'], NARROW_CARD)).toEqual(drawText('FRESH COFFEE ☕'));
 });
 
+test('wraps an emoji together with the word before it', () => {
+  expect(drawThumbnail(['HAPPY BIRTHDAY 🎂'], { width: 322, height: 150 })).toEqual(
+    drawText('HAPPY\nBIRTHDAY 🎂')
+  );
+});
+
 test('wraps text that would be small on one line', () => {
   expect(drawThumbnail(['WELCOME HOME DEAR GRANDMA'])).toEqual(
     drawText('WELCOME HOME\nDEAR GRANDMA')
