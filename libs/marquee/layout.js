@@ -4,7 +4,9 @@ import { getEffectiveDirection, isVerticalDirection } from './motion';
 import { shapeText } from './shaping';
 import { composeTextBlock, rasterizeTextBlock } from './textBlock';
 
-const START_MARGIN = 1;
+/** The share of the panel's columns that is unlit before long text on the first frame. */
+const START_MARGIN_RATIO = 0.06;
+const START_MARGIN_ROW_COUNT = 1;
 const MIN_REPEAT_GAP_COLUMNS = 12;
 const MIN_REPEAT_GAP_ROWS = 4;
 
@@ -28,12 +30,13 @@ function getNaturalLoopLength(textLength, panelLength, minGap) {
 
 function getStartColumn(textWidth, columnCount, textDirection) {
   if (textWidth <= columnCount) return getCenteredOffset(textWidth, columnCount);
-  return textDirection === 'rtl' ? columnCount - START_MARGIN - textWidth : START_MARGIN;
+  const margin = Math.floor(columnCount * START_MARGIN_RATIO);
+  return textDirection === 'rtl' ? columnCount - margin - textWidth : margin;
 }
 
 function getStartRow(block, rowCount) {
   if (block.height <= rowCount) return getCenteredOffset(block.height, rowCount);
-  return block.lines[0].height < rowCount ? START_MARGIN : 0;
+  return block.lines[0].height < rowCount ? START_MARGIN_ROW_COUNT : 0;
 }
 
 function layoutHorizontally(paragraphs, { columnCount, rowCount, minLoopLength }) {

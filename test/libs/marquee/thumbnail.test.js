@@ -42,9 +42,14 @@ test('wraps text that would be small on one line', () => {
 });
 
 test('shows the start of 500 characters', () => {
-  expect(drawThumbnail(['PLAY LOUDER '.padEnd(500, 'X')])).toEqual(drawText('PLAY LOUDER'));
+  expect(drawThumbnail(['PLAY MUSIC '.padEnd(500, 'X')])).toEqual(drawText('PLAY MUSIC'));
 });
 
 test('shows the start of four lines on one line', () => {
-  expect(drawThumbnail(['PLAY', 'LOUDER', 'ALL', 'NIGHT'])).toEqual(drawText('PLAY LOUDER'));
+  expect(drawThumbnail(['PLAY', 'MUSIC', 'ALL', 'NIGHT'])).toEqual(drawText('PLAY MUSIC'));
+});
+
+test('leaves a margin before the start of a long text', () => {
+  const rows = drawFrame(layoutThumbnail({ sign: { lines: ['H'.repeat(500)] }, box: CARD }));
+  expect(rows.find((row) => row.includes('#')).indexOf('#')).toBe(4);
 });
