@@ -5,6 +5,7 @@ import { EMOJI_GLYPHS } from '../../constants/emojiGlyphs';
 
 const CAPITAL_TOP_ROW = 5;
 const CAPITAL_HEIGHT = 7;
+const BITS_PER_DIGIT = 6;
 const FONT_TOP_ROW = CAPITAL_TOP_ROW + CAPITAL_HEIGHT - glyphData.ascent;
 
 export const CAPITAL_ROW_MASK = (2 ** CAPITAL_HEIGHT - 1) << CAPITAL_TOP_ROW;
@@ -33,18 +34,29 @@ function parseDrawing(drawing) {
   return createPatternGlyph({ width: rows[0].length, height: rows.length, cells });
 }
 
-function decodeFontGlyph(codePoint) {
-  const { pages, pageSize, digits } = glyphData;
-  const encoded = pages[Math.floor(codePoint / pageSize)]?.split(',')[codePoint % pageSize];
-  if (!encoded) return null;
-
+/** Reads columns of `height` bits from the base-64 digits `encoded`, low bit first. */
+function unpackColumns(encoded, topRow, height) {
   const columns = [];
-  for (let index = 0; index < encoded.length; index += 2) {
-    const highDigit = digits.indexOf(encoded[index]);
-    const lowDigit = digits.indexOf(encoded[index + 1]);
-    columns.push((highDigit * digits.length + lowDigit) << FONT_TOP_ROW);
+  let bits = 0;
+  let bitCount = 0;
+  for (const digit of encoded) {
+    bits |= glyphData.digits.indexOf(digit) << bitCount;
+    bitCount += BITS_PER_DIGIT;
+    if (bitCount < height) continue;
+    columns.push((bits & ((1 << height) - 1)) << topRow);
+    bits >>= height;
+    bitCount -= height;
   }
   return columns;
+}
+
+function decodeFontGlyph(codePoint) {
+  const { pages, pageSize, ascent, descent, tallMarker } = glyphData;
+  const encoded = pages[Math.floor(codePoint / pageSize)]?.split(',')[codePoint % pageSize];
+  if (!encoded) return null;
+  return encoded.startsWith(tallMarker)
+    ? unpackColumns(encoded.slice(1), FONT_TOP_ROW, ascent + descent)
+    : unpackColumns(encoded, CAPITAL_TOP_ROW, CAPITAL_HEIGHT);
 }
 
 function findCodePointGlyph(codePoint) {

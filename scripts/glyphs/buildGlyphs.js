@@ -12,6 +12,9 @@ const FUSION_PIXELS_PER_EM = 8;
 
 const ASCENT = 10;
 const DESCENT = 2;
+const CAPITAL_HEIGHT = 7;
+const TALL_MARKER = '*';
+const BITS_PER_DIGIT = 6;
 const PAGE_SIZE = 32;
 const DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 
@@ -40,15 +43,22 @@ function isDrawable({ codePoint, dots }) {
   );
 }
 
-/** Two base-64 digits per column, bit 0 being the top row. The gap column is left out. */
+/**
+ * Packs the dots column by column, top row first, into base-64 digits, low bit first. A column
+ * spans the capitals' rows, or all rows in a glyph that starts with TALL_MARKER. The gap column is
+ * left out.
+ */
 function encodeGlyph({ advance, dots }) {
   const left = Math.min(0, ...dots.map(({ x }) => x));
   const right = Math.max(advance - 1, ...dots.map(({ x }) => x + 1));
-  const columns = new Array(right - left).fill(0);
-  for (const { x, y } of dots) columns[x - left] |= 1 << (ASCENT - 1 - y);
-  return columns
-    .map((mask) => DIGITS[Math.floor(mask / DIGITS.length)] + DIGITS[mask % DIGITS.length])
-    .join('');
+  const isTall = dots.some(({ y }) => y < 0 || y >= CAPITAL_HEIGHT);
+  const [ascent, height] = isTall ? [ASCENT, ASCENT + DESCENT] : [CAPITAL_HEIGHT, CAPITAL_HEIGHT];
+  const values = new Array(Math.ceil(((right - left) * height) / BITS_PER_DIGIT)).fill(0);
+  for (const { x, y } of dots) {
+    const bitIndex = (x - left) * height + (ascent - 1 - y);
+    values[Math.floor(bitIndex / BITS_PER_DIGIT)] |= 1 << (bitIndex % BITS_PER_DIGIT);
+  }
+  return (isTall ? TALL_MARKER : '') + values.map((value) => DIGITS[value]).join('');
 }
 
 /** Where several of `glyphs` have the same code point, the first is kept. */
@@ -76,6 +86,8 @@ const sourceGlyphs = [
 ];
 const glyphData = {
   ascent: ASCENT,
+  descent: DESCENT,
+  tallMarker: TALL_MARKER,
   pageSize: PAGE_SIZE,
   digits: DIGITS,
   pages: encodePages(sourceGlyphs.filter(isDrawable))
