@@ -26,8 +26,9 @@ function getHueWeight({ intensity }) {
 
 /** Returns at most `hueCount` `hues` for the colours of `columns`, and each column's nearest. */
 function selectHues(columns, hueCount) {
-  const rgba = Uint8Array.from(columns.flatMap((color) => [...color, 255]));
-  const hues = quantize(rgba, hueCount, { format: 'rgb444' });
+  const colors = [...new Set(columns)];
+  const rgba = Uint8Array.from(colors.flatMap((color) => [...color, 255]));
+  const hues = colors.length <= hueCount ? colors : quantize(rgba, hueCount);
   return { hues, hueIndices: columns.map((color) => nearestColorIndex(hues, color)) };
 }
 

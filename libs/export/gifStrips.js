@@ -1,6 +1,6 @@
 import { SKIPPED_CELL } from './cellStates';
 
-/** Enough pixels to fill an LZW dictionary, and few enough to compress within a display frame. */
+/** Enough pixels to fill an LZW dictionary, and few enough to keep Cancel prompt. */
 const STRIP_PIXEL_COUNT = 100000;
 /** Rows that scroll vertically recur in the next frames, so thin strips come from the cache. */
 const RECURRING_STRIP_PIXEL_COUNT = 8000;
