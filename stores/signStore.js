@@ -5,7 +5,6 @@ import { applySignChanges, deriveSignName, truncateSignName } from '../libs/sign
 import { overLimitDraftSchema, signSchema } from '../libs/signs/signSchema';
 import { createStoreHook } from './storeContext';
 
-const DRAFT_ID = 'overLimit';
 /** In UTF-16 code units. Android's AsyncStorage cannot read a record of more than 2 MB. */
 const MAX_STORED_DRAFT_LENGTH = 250000;
 
@@ -16,7 +15,7 @@ function sortByNewestEdit(signs) {
 /** `signs` is ordered by `updatedAt`, newest first. Actions that save a sign return it. */
 export function createSignStore({ repository, createId }) {
   const collection = repository.openCollection('sign', signSchema);
-  const drafts = repository.openCollection('signDraft', overLimitDraftSchema);
+  const draftRecord = repository.openRecord('signDraft', overLimitDraftSchema);
 
   return createStore((set, get) => {
     const findSign = (id) => get().signs.find((sign) => sign.id === id);
@@ -30,7 +29,7 @@ export function createSignStore({ repository, createId }) {
 
     return {
       signs: sortByNewestEdit(collection.storedValues),
-      overLimitDraft: drafts.storedValues[0] ?? null,
+      overLimitDraft: draftRecord.storedValue,
 
       /** `fields` needs valid `lines`; every other field has a default. */
       createSign(fields) {
@@ -77,9 +76,9 @@ export function createSignStore({ repository, createId }) {
         set({ overLimitDraft: draft });
         if (draft) {
           const text = draft.text.slice(0, MAX_STORED_DRAFT_LENGTH);
-          drafts.saveValue({ ...draft, id: DRAFT_ID, text });
+          draftRecord.saveValue({ ...draft, text });
         } else {
-          drafts.removeValue(DRAFT_ID);
+          draftRecord.removeValue();
         }
       }
     };

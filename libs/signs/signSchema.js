@@ -43,7 +43,6 @@ export const signSchema = v.pipe(
 
 /** `signId` is null for a new sign. */
 export const overLimitDraftSchema = v.object({
-  id: idSchema,
   signId: v.nullable(idSchema),
   text: v.string(),
   style: styleSchema

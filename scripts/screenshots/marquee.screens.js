@@ -27,7 +27,7 @@ test('first sign', async ({ app, page, captureScreen }) => {
   await captureScreen('editor-notices');
   await app.enterText('Message', 'ONE\nTWO\nTHREE\nFOUR\nFIVE');
   await captureScreen('editor-over-limit');
-  await page.waitForFunction(() => localStorage.getItem('dotglow:signDraft:overLimit'));
+  await page.waitForFunction(() => localStorage.getItem('dotglow:signDraft:0'));
   await app.relaunch();
   await captureScreen('marquee-over-limit');
 });

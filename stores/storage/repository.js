@@ -48,7 +48,11 @@ export async function loadRepository(storage) {
       unreadableKeys.push(key);
       return openRecord(subject, valueSchema, slotIndex + 1);
     }
-    return { storedValue, saveValue: (value) => writeText(key, serializeRecord(value)) };
+    return {
+      storedValue,
+      saveValue: (value) => writeText(key, serializeRecord(value)),
+      removeValue: () => writeText(key, null)
+    };
   }
 
   return { openCollection, openRecord, unreadableKeys, writeStatus, retryFailedWrites };

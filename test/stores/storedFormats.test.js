@@ -16,6 +16,7 @@ function listLoadedValues(states) {
   const { selectedEffect, presets, hasAcceptedWarning } = states.effects;
   return [
     ...states.signs.signs,
+    states.signs.overLimitDraft,
     ...states.patterns.patterns,
     ...states.match.results,
     states.match.match,
@@ -24,14 +25,15 @@ function listLoadedValues(states) {
     states.timer.preferences,
     { selectedEffect, presets, hasAcceptedWarning },
     states.entitlement.entitlement,
+    states.entitlement.pendingPurchase,
     states.installId.installId,
     states.settings.settings,
     states.storageStatus.acknowledgedKeys
   ];
 }
 
-function listStoredValues(keys) {
-  return keys.map((key) => JSON.parse(FORMAT_VERSION_1[key]).value);
+function getStoredValue(key) {
+  return JSON.parse(FORMAT_VERSION_1[key]).value;
 }
 
 const WRITES_BY_SUBJECT = {
@@ -40,11 +42,13 @@ const WRITES_BY_SUBJECT = {
   effects: (states) => states.effects.selectEffect('candle'),
   entitlement: ({ entitlement }) => entitlement.grantEntitlement(entitlement.entitlement),
   installId: (states) => states.installId.getOrCreateInstallId(),
-  match: (states) => states.match.startMatch(listStoredValues(['dotglow:match:id-9'])[0]),
+  match: (states) => states.match.startMatch(getStoredValue('dotglow:match:id-9')),
   matchSetup: (states) => states.matchSetup.updateSetup({ sport: 'soccer' }),
-  pattern: (states) => states.patterns.addPattern(listStoredValues(['dotglow:pattern:id-1'])[0]),
+  pattern: (states) => states.patterns.addPattern(getStoredValue('dotglow:pattern:id-1')),
+  pendingPurchase: (states) => states.entitlement.markPurchasePending('yearly'),
   settings: (states) => states.settings.updateSettings({ keepAwake: false }),
   sign: (states) => states.signs.createSign({ lines: ['NEW'] }),
+  signDraft: (states) => states.signs.setOverLimitDraft(getStoredValue('dotglow:signDraft:0')),
   timer: (states) => states.timer.resetStopwatch()
 };
 
@@ -54,7 +58,9 @@ describe('format version 1', () => {
   test('opens with every record whole', async () => {
     const states = await openStores(createFakeStorage(FORMAT_VERSION_1));
 
-    expect(listLoadedValues(states)).toEqual(expect.arrayContaining(listStoredValues(STORED_KEYS)));
+    expect(listLoadedValues(states)).toEqual(
+      expect.arrayContaining(STORED_KEYS.map(getStoredValue))
+    );
   });
 
   test('is not rewritten by opening it', async () => {
@@ -87,7 +93,7 @@ describe.each([
   test.each(STORED_KEYS)('at %s loses no other record', async (key) => {
     const states = await openStores(createCorruptStorage(key));
 
-    const otherValues = listStoredValues(STORED_KEYS.filter((otherKey) => otherKey !== key));
+    const otherValues = STORED_KEYS.filter((otherKey) => otherKey !== key).map(getStoredValue);
     expect(listLoadedValues(states)).toEqual(expect.arrayContaining(otherValues));
   });
 
