@@ -1,6 +1,7 @@
 import { SKIPPED_CELL } from './cellStates';
 
-const TILE_CACHE_BYTES = 4 * 2 ** 20;
+/** Enough for the RGBA tiles of a gradient that is 1080 pixels wide. */
+const TILE_CACHE_BYTES = 8 * 2 ** 20;
 /** The approximate size of a typed array view. */
 const VIEW_BYTES = 100;
 
