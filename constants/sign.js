@@ -1,3 +1,4 @@
+import { GRADIENT_STOPS } from './gradients';
 import { COLORS, LED_COLORS } from './theme';
 
 export const DOT_STYLES = [
@@ -11,7 +12,7 @@ export const DOT_STYLES = [
   'heart'
 ];
 export const COLOR_MODES = ['solid', 'gradient'];
-export const GRADIENTS = ['rainbow', 'flame', 'ocean', 'sunset', 'neon'];
+export const GRADIENTS = Object.keys(GRADIENT_STOPS);
 export const DIRECTIONS = ['left', 'right', 'up', 'down'];
 export const BLINK_MODES = ['none', 'sequential', 'random', 'breathing'];
 export const TEXT_SIZES = ['small', 'medium', 'large'];

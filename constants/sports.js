@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from './time';
 
 export const TEAMS = ['A', 'B'];
 export const TEAM_NAME_MAX_LENGTH = 20;

@@ -4,11 +4,11 @@ import ClockSegment from '../components/clock/ClockSegment';
 import CountdownSegment from '../components/clock/CountdownSegment';
 import SegmentPicker from '../components/clock/SegmentPicker';
 import StopwatchSegment from '../components/clock/StopwatchSegment';
+import commonStyles from '../components/common/commonStyles';
 import IconButton from '../components/common/IconButton';
 import Screen from '../components/common/Screen';
 import TabHeader from '../components/common/TabHeader';
 import { ROUTES } from '../constants/routes';
-import { SPACING } from '../constants/theme';
 import useWindowLayout from '../hooks/useWindowLayout';
 import { useTimerStore } from '../stores/timerStore';
 
@@ -37,13 +37,12 @@ export default function ClockScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      {!isWide && <SegmentPicker style={styles.picker} />}
+      {!isWide && <SegmentPicker style={commonStyles.screenMargins} />}
       <Segment />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   headerPicker: { flex: 3, maxWidth: 400 }
 });

@@ -1,5 +1,5 @@
+import { SECOND_MS } from '../../constants/time';
 import useCurrentTime from '../../hooks/useCurrentTime';
-import { SECOND_MS } from '../../libs/time/durations';
 import { formatTimeOfDay, getClockFace } from '../../libs/time/timeOfDay';
 import { useSettingsStore } from '../../stores/settingsStore';
 import Readout from './Readout';

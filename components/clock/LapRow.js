@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { formatPreciseDuration } from '../../libs/time/durations';
 import AppText from '../common/AppText';
+import commonStyles from '../common/commonStyles';
 
 const RANK_COLORS = { fastest: COLORS.success, slowest: COLORS.accent };
 
 function LapRow({ number, lapMs, totalMs, rank, hasDivider }) {
   const { t } = useTranslation();
   return (
-    <View accessible style={[styles.row, hasDivider && styles.divider]}>
+    <View accessible style={[styles.row, hasDivider && commonStyles.divider]}>
       <View style={styles.title}>
         <AppText>{t('clock.stopwatch.lapNumber', { number })}</AppText>
         {rank && (
@@ -41,7 +42,6 @@ const styles = StyleSheet.create({
     height: SIZES.rowHeight,
     paddingHorizontal: SPACING.lg
   },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.border },
   title: { minWidth: 68 },
   rank: { fontSize: 12, lineHeight: 15 },
   // With large text in a narrow list, the total wraps under the lap time.

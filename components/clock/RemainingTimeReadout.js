@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { SECOND_MS } from '../../constants/time';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import { getCountdownStatus, getRemainingMs } from '../../libs/time/countdown';
-import { formatDuration, roundUpToSecond, SECOND_MS } from '../../libs/time/durations';
+import { formatDuration, roundUpToSecond } from '../../libs/time/durations';
 import { formatTimeOfDay } from '../../libs/time/timeOfDay';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { useTimerStore } from '../../stores/timerStore';

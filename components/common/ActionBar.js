@@ -1,11 +1,12 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SIZES, SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
+import commonStyles from './commonStyles';
 
 /** The row of buttons at the bottom of a screen. `weights` gives their relative widths. */
 export default function ActionBar({ weights = [], hasDivider = true, children }) {
   return (
-    <View style={hasDivider && styles.divider}>
+    <View style={hasDivider && commonStyles.divider}>
       <View style={styles.row}>
         {Children.toArray(children).map((button, index) => (
           <View key={button.key} style={{ flex: weights[index] ?? 1 }}>
@@ -18,7 +19,6 @@ export default function ActionBar({ weights = [], hasDivider = true, children })
 }
 
 const styles = StyleSheet.create({
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.border },
   row: {
     flexDirection: 'row',
     alignSelf: 'center',

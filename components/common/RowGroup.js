@@ -1,13 +1,14 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../../constants/theme';
+import commonStyles from './commonStyles';
 
 /** A card of rows with a divider between each pair. */
 export default function RowGroup({ style, children }) {
   return (
     <View style={[styles.group, style]}>
       {Children.toArray(children).map((row, index) => (
-        <View key={row.key} style={index > 0 && styles.divider}>
+        <View key={row.key} style={index > 0 && commonStyles.divider}>
           {row}
         </View>
       ))}
@@ -16,6 +17,5 @@ export default function RowGroup({ style, children }) {
 }
 
 const styles = StyleSheet.create({
-  group: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: COLORS.surface },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.border }
+  group: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: COLORS.surface }
 });

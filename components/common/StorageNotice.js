@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import { useStorageStatusStore } from '../../stores/storageStatusStore';
+import commonStyles from './commonStyles';
 import Notice from './Notice';
 
 export default function StorageNotice() {
@@ -15,7 +14,7 @@ export default function StorageNotice() {
         tone="danger"
         message={t('common.storage.writeFailed')}
         action={{ label: t('common.tryAgain'), onPress: retryFailedWrites }}
-        style={styles.notice}
+        style={commonStyles.screenMargins}
       />
     );
   }
@@ -25,11 +24,7 @@ export default function StorageNotice() {
       tone="warning"
       message={t('common.storage.unreadable', { count: unreadableCount })}
       action={{ label: t('common.ok'), onPress: acknowledgeUnreadableRecords }}
-      style={styles.notice}
+      style={commonStyles.screenMargins}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md }
-});

@@ -1,10 +1,9 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { COLOR_STOPS } from '../../constants/effects';
-import { COLORS, RADII, SIZES } from '../../constants/theme';
+import { RADII, SIZES } from '../../constants/theme';
 import { COLOR_STEPS, findColorStepIndex } from '../../libs/effects/colorScale';
+import GradientBar from '../common/GradientBar';
 import ValueSlider from '../common/ValueSlider';
 import SliderSection from './SliderSection';
 
@@ -14,7 +13,6 @@ const TRACK_HEIGHT = 6;
 /** The system slider, which screen readers can adjust, over a gradient that ends in white. */
 export default function ColorSlider({ preset, disabledReason, onChange }) {
   const { t } = useTranslation();
-  const gradientId = useId();
   const isDisabled = Boolean(disabledReason);
   const label = t('effects.color.label');
   const stepIndex = findColorStepIndex(preset.color);
@@ -26,16 +24,7 @@ export default function ColorSlider({ preset, disabledReason, onChange }) {
   return (
     <SliderSection label={label} valueText={valueText} disabledReason={disabledReason}>
       <View aria-hidden style={[styles.track, isDisabled && styles.disabledTrack]}>
-        <Svg width="100%" height={TRACK_HEIGHT}>
-          <Defs>
-            <LinearGradient id={gradientId}>
-              {STOP_COLORS.map((color, index) => (
-                <Stop key={color} offset={index / (STOP_COLORS.length - 1)} stopColor={color} />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
+        <GradientBar colors={STOP_COLORS} width="100%" height={TRACK_HEIGHT} />
       </View>
       <ValueSlider
         label={label}

@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EFFECT_NAMES } from '../../constants/effects';
-import { MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
+import useWindowLayout from '../../hooks/useWindowLayout';
 import Grid from '../common/Grid';
 import EffectTile from './EffectTile';
 
@@ -14,9 +15,9 @@ const MIN_HEIGHT = 244;
 /** The effects as tiles that share the free height of the parent. */
 function EffectGrid() {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const [size, handleLayout] = useMeasuredSize();
-  const minHeight = MIN_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const minHeight = MIN_HEIGHT * fontScale;
   const tileHeight = size && (size.height - (ROW_COUNT - 1) * SPACING.sm) / ROW_COUNT;
 
   return (

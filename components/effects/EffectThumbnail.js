@@ -1,8 +1,9 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { renderThumbnail } from '../../hooks/effects/effectShader';
 import useStillImage from '../../hooks/panel/useStillImage';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
+import StillImage from '../panel/StillImage';
 
 /** A decorative still picture of `preset` that takes the free space of its parent. */
 export default function EffectThumbnail({ preset, style }) {
@@ -12,7 +13,7 @@ export default function EffectThumbnail({ preset, style }) {
 
   return (
     <View aria-hidden onLayout={handleLayout} style={[styles.thumbnail, style]}>
-      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+      <StillImage uri={uri} />
     </View>
   );
 }

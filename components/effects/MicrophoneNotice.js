@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import useWindowLayout from '../../hooks/useWindowLayout';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
@@ -12,7 +13,7 @@ const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export default function MicrophoneNotice() {
   const { t } = useTranslation();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTallWindow = useWindowLayout().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <Card accessible role="alert" style={[styles.card, isTallWindow && styles.tallCard]}>
       <View style={styles.titleRow}>

@@ -1,7 +1,8 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import { renderStillImage } from '../../hooks/panel/stillImage';
 import useStillImage from '../../hooks/panel/useStillImage';
+import StillImage from './StillImage';
 
 const SAMPLE = {
   frame: new Uint8Array(6).fill(255),
@@ -25,7 +26,7 @@ export default function DotStyleImage({ dotStyle, color = COLORS.accent, style }
 
   return (
     <View aria-hidden style={[styles.container, style]}>
-      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+      <StillImage uri={uri} />
     </View>
   );
 }

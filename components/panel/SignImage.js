@@ -1,4 +1,3 @@
-import { Image, StyleSheet } from 'react-native';
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 import { renderStillImage } from '../../hooks/panel/stillImage';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
@@ -7,6 +6,7 @@ import { computeFrame } from '../../libs/marquee/frame';
 import { serializePanelSpec } from '../../libs/marquee/panelSpec';
 import { layoutThumbnail } from '../../libs/marquee/thumbnail';
 import PanelContainer from './PanelContainer';
+import StillImage from './StillImage';
 
 /** A cached still picture of `sign` that fills the box given by `style`. */
 export default function SignImage({ sign, patterns, style }) {
@@ -25,14 +25,7 @@ export default function SignImage({ sign, patterns, style }) {
 
   return (
     <PanelContainer sign={styledSign} onLayout={handleLayout} style={style}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          resizeMode="stretch"
-          fadeDuration={0}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <StillImage uri={uri} resizeMode="stretch" />
     </PanelContainer>
   );
 }

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import usePatternDeletion from '../../hooks/patterns/usePatternDeletion';
 import usePatternInsertion from '../../hooks/patterns/usePatternInsertion';
+import useCardMenu from '../../hooks/useCardMenu';
 import useWindowLayout from '../../hooks/useWindowLayout';
 import MenuSheet from '../common/MenuSheet';
 import PatternCard from './PatternCard';
@@ -17,19 +17,18 @@ export default function PatternList({ patterns, onEdit }) {
   const { width } = useWindowLayout();
   const insertPattern = usePatternInsertion();
   const confirmDeletion = usePatternDeletion();
-  // `menuPattern` outlives `sheetName`, so that a closing sheet keeps its content.
-  const [menuPattern, setMenuPattern] = useState(patterns[0]);
-  const [sheetName, setSheetName] = useState(null);
+  const {
+    record: menuPattern,
+    openMenu,
+    renameItem,
+    menuSheetProps,
+    renameSheetProps
+  } = useCardMenu();
   const columnCount = Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
-
-  function openMenu(pattern) {
-    setMenuPattern(pattern);
-    setSheetName('menu');
-  }
 
   const menuItems = [
     { label: t('patterns.library.edit'), icon: 'draw', onPress: () => onEdit(menuPattern.id) },
-    { label: t('common.rename'), icon: 'pencil-outline', onPress: () => setSheetName('rename') },
+    renameItem,
     {
       label: t('common.delete'),
       icon: 'trash-can-outline',
@@ -58,17 +57,12 @@ export default function PatternList({ patterns, onEdit }) {
           </View>
         )}
       />
-      <MenuSheet
-        isVisible={sheetName === 'menu'}
-        title={menuPattern.name}
-        items={menuItems}
-        onClose={() => setSheetName(null)}
-      />
-      <RenamePatternSheet
-        pattern={menuPattern}
-        isVisible={sheetName === 'rename'}
-        onClose={() => setSheetName(null)}
-      />
+      {menuPattern && (
+        <>
+          <MenuSheet items={menuItems} {...menuSheetProps} />
+          <RenamePatternSheet pattern={menuPattern} {...renameSheetProps} />
+        </>
+      )}
     </>
   );
 }

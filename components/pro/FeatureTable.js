@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EXPORT_WIDTHS, FREE_EXPORT_OPTIONS } from '../../constants/export';
 import { FREE_SIGN_LIMIT, PRO_FEATURES } from '../../constants/pro';
-import { COLORS } from '../../constants/theme';
 import useWindowLayout from '../../hooks/useWindowLayout';
 import Card from '../common/Card';
+import commonStyles from '../common/commonStyles';
 import ProBadge from '../common/ProBadge';
 import FeatureRow from './FeatureRow';
 import FeatureValue from './FeatureValue';
@@ -46,7 +46,7 @@ export default function FeatureTable({ highlightedFeature }) {
         freeCell={<FeatureValue value={free} />}
         proCell={<FeatureValue value={pro} isEmphasized />}
         isHighlighted={isHighlighted}
-        style={styles.divider}
+        style={commonStyles.divider}
       />
     );
   }
@@ -64,6 +64,5 @@ export default function FeatureTable({ highlightedFeature }) {
 }
 
 const styles = StyleSheet.create({
-  table: { flexGrow: 1, overflow: 'hidden', padding: 0 },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.border }
+  table: { flexGrow: 1, overflow: 'hidden', padding: 0 }
 });

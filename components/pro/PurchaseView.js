@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import useOffers from '../../hooks/pro/useOffers';
 import { BILLING_FAILURES } from '../../libs/billing/errors';
 import Button from '../common/Button';
+import commonStyles from '../common/commonStyles';
 import CheckoutNotice from './CheckoutNotice';
 import OfferPicker from './OfferPicker';
 import OffersPlaceholder from './OffersPlaceholder';
@@ -38,7 +37,7 @@ export default function PurchaseView({ feature, checkout }) {
     <CheckoutNotice
       failureReason={request.failureReason ?? (isPending ? BILLING_FAILURES.pending : null)}
       onRetry={request.name === 'restore' ? restorePurchases : purchaseSelectedOffer}
-      style={styles.notice}
+      style={commonStyles.screenMargins}
     />
   );
 
@@ -57,7 +56,3 @@ export default function PurchaseView({ feature, checkout }) {
     </ProLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md }
-});

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { INDICATOR_COLOR } from '../../constants/sports';
 import { LED_COLORS, SPACING } from '../../constants/theme';
+import { SECOND_MS } from '../../constants/time';
 import useBoardScale from '../../hooks/scoreboard/useBoardScale';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import { formatClock, getClockOriginMs, getInjuryMinute } from '../../libs/scoring/timed/clock';
-import { SECOND_MS } from '../../libs/time/durations';
 import FittedDigits from '../common/FittedDigits';
 import BoardText from './BoardText';
 

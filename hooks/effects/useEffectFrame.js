@@ -1,8 +1,9 @@
-import { useCallback, useEffect } from 'react';
-import { useDerivedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { useCallback } from 'react';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { EFFECTS } from '../../constants/effects';
 import { areFramesEqual, FRAME_FUNCTIONS } from '../../libs/effects/frames';
 import { advancePlayback, INITIAL_PLAYBACK } from '../../libs/effects/playback';
+import useFrameClock from '../useFrameClock';
 import useSoundInput from './useSoundInput';
 
 /**
@@ -41,11 +42,7 @@ export default function useEffectFrame(
     },
     [computeFrame, frame, hasPendingBeat, playback, sharedFrequencyHz, soundLevel]
   );
-  const frameCallback = useFrameCallback(handleFrame, false);
-
-  useEffect(() => {
-    frameCallback.setActive(isPlaying && !isStatic);
-  }, [frameCallback, isPlaying, isStatic]);
+  useFrameClock(handleFrame, isPlaying && !isStatic);
 
   return frame;
 }

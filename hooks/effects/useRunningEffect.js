@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { isFlashingPreset, limitToSafeFrequency } from '../../libs/effects/presets';
 import { useEffectsStore } from '../../stores/effectsStore';
+import { subscribeToAppState } from '../useIsAppActive';
 
 /**
  * The state of one full-screen run of `effect`. `preset` is the saved one, limited to the safe
@@ -16,12 +16,12 @@ export default function useRunningEffect(effect) {
   const preset = hasSetFrequency ? savedPreset : limitToSafeFrequency(savedPreset);
   const isFlashing = isFlashingPreset(preset);
 
-  // Whoever next opens the app must not be met by a flashing screen.
+  // A flashing effect must not resume by itself when the app returns to the foreground.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (isFlashing && appState === 'background') setIsPaused(true);
+    if (!isFlashing) return undefined;
+    return subscribeToAppState((appState) => {
+      if (appState === 'background') setIsPaused(true);
     });
-    return () => subscription.remove();
   }, [isFlashing]);
 
   function changePreset(changes) {

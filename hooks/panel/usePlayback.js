@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { getScrollRate } from '../../libs/marquee/motion';
 import {
   advancePlayback,
@@ -7,6 +7,7 @@ import {
   isAnimated,
   needsRedraw
 } from '../../libs/marquee/playback';
+import useFrameClock from '../useFrameClock';
 
 function completeStep(playback) {
   'worklet';
@@ -33,7 +34,6 @@ export default function usePlayback(layout, { speed, isPlaying }) {
     },
     [clock, layout, scrollRate, visiblePlayback]
   );
-  const frameCallback = useFrameCallback(advanceClock, false);
 
   useEffect(() => {
     scrollRate.set(getScrollRate(speed));
@@ -45,10 +45,11 @@ export default function usePlayback(layout, { speed, isPlaying }) {
   }, [clock, layout, visiblePlayback]);
 
   const isRunning = isPlaying && isAnimated(layout);
+  useFrameClock(advanceClock, isRunning);
+
   useEffect(() => {
-    frameCallback.setActive(isRunning);
     if (!isRunning) visiblePlayback.modify(completeStep);
-  }, [frameCallback, isRunning, visiblePlayback]);
+  }, [isRunning, visiblePlayback]);
 
   return visiblePlayback;
 }

@@ -1,10 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import { PRODUCT_TYPES } from '../../constants/pro';
+import { DAY_MS } from '../../constants/time';
 import { timestampSchema } from '../schemas';
 
 /** An Ask to Buy request expires after this time. StoreKit reports neither expiry nor refusal. */
-const APPROVAL_TIMEOUT_MS = millisecondsInDay;
+const APPROVAL_TIMEOUT_MS = DAY_MS;
 
 export const NO_PENDING_PURCHASE = { productType: null, requestedAt: null };
 

@@ -8,10 +8,15 @@ export function getNextPaletteColor(color) {
   return PALETTE[(PALETTE.indexOf(color) + 1) % PALETTE.length];
 }
 
+/** Returns the tinycolor instance `color` as upper-case #RRGGBB, the form that is stored. */
+export function formatHexColor(color) {
+  return color.toHexString().toUpperCase();
+}
+
 /** Returns `text` as upper-case #RRGGBB, or null when it is not a colour. */
 export function parseColor(text) {
   const color = tinycolor(text.normalize('NFKC'));
-  return color.isValid() ? color.toHexString().toUpperCase() : null;
+  return color.isValid() ? formatHexColor(color) : null;
 }
 
 export function applyOpacity(color, opacity) {

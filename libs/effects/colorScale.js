@@ -1,11 +1,12 @@
 import tinycolor from 'tinycolor2';
 import { COLOR_STOPS } from '../../constants/effects';
+import { formatHexColor } from '../color/colors';
 
 const MIX_PERCENTAGES = [25, 50, 75];
 
 function createMixedStep(names, percentage) {
   const mix = tinycolor.mix(COLOR_STOPS[names[0]], COLOR_STOPS[names[1]], percentage);
-  return { color: mix.toHexString().toUpperCase(), names };
+  return { color: formatHexColor(mix), names };
 }
 
 /** The colour slider's values. `names` holds the step's stop, or the two that it lies between. */

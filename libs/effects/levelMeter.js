@@ -1,3 +1,5 @@
+import { clampNumber } from '../numbers';
+
 /** The number of bars from the centre of the meter to one edge. */
 export const METER_BAR_COUNT = 8;
 
@@ -23,7 +25,7 @@ export const SILENT_METER = {
 export function computeMeterLevel(levelDb, sensitivity) {
   const fullScaleDb =
     FULL_SCALE_DB_AT_ZERO_SENSITIVITY - sensitivity * GAIN_DB_PER_SENSITIVITY_STEP;
-  return Math.min(1, Math.max(0, 1 + (levelDb - fullScaleDb) / RANGE_DB));
+  return clampNumber(1 + (levelDb - fullScaleDb) / RANGE_DB, 0, 1);
 }
 
 function advanceBar(bar, level, deltaMs) {

@@ -1,10 +1,10 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import * as v from 'valibot';
 import { PRODUCT_TYPES } from '../../constants/pro';
+import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { timestampSchema } from '../schemas';
 
-const GRACE_PERIOD_MS = 3 * millisecondsInDay;
-const CHECK_INTERVAL_MS = 6 * millisecondsInHour;
+const GRACE_PERIOD_MS = 3 * DAY_MS;
+const CHECK_INTERVAL_MS = 6 * HOUR_MS;
 
 export const FREE_ENTITLEMENT = { pro: false, productType: null, expiresAt: null };
 

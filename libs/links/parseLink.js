@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { EFFECT_NAMES } from '../../constants/effects';
 import { SPORT_IDS } from '../../constants/sports';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { findSignTextError, parseSignText } from '../marquee/signText';
 import { isValidCountdownDuration } from '../time/countdown';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
 
 const LINK_PATTERN = /^dotglow:\/*([^?]*)\??(.*)$/is;
 const UNIT_DURATIONS_MS = { hours: HOUR_MS, minutes: MINUTE_MS, seconds: SECOND_MS };

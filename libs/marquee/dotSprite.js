@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import {
   createCircle,
   createDiamond,
@@ -51,10 +52,6 @@ const STYLE_DEFINITIONS = {
   heart: { getDistance: createHeart(0.46), coreOpacity: 0.5, spillOpacity: 0.24 }
 };
 
-function clampToUnit(value) {
-  return Math.min(1, Math.max(0, value));
-}
-
 /**
  * Returns one dot of `dotStyle` in a cell of `size` × `size` pixels, as three row-major opacity
  * maps (0–255):
@@ -77,9 +74,13 @@ export function createDotSprite(dotStyle, size) {
     const distance = style.getDistance(x, y);
     const coreFalloff = Math.exp(-((style.getCoreDistance(x, y) / style.coreRadius) ** 2));
     const bloomFalloff = Math.exp(-Math.max(0, distance) / BLOOM_RANGE);
-    const edgeFade = clampToUnit((0.5 - Math.max(Math.abs(x), Math.abs(y))) / BLOOM_EDGE_FADE);
+    const edgeFade = clampNumber(
+      (0.5 - Math.max(Math.abs(x), Math.abs(y))) / BLOOM_EDGE_FADE,
+      0,
+      1
+    );
 
-    coverage[index] = 255 * clampToUnit(0.5 - distance * size);
+    coverage[index] = 255 * clampNumber(0.5 - distance * size, 0, 1);
     core[index] = 255 * style.coreOpacity * coreFalloff;
     bloom[index] = 255 * style.bloomOpacity * bloomFalloff * edgeFade;
   }

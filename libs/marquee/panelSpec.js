@@ -2,7 +2,7 @@
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 import { layoutSign } from './layout';
 import { computePanelGrid } from './panelGrid';
-import { formatPatternToken } from './patternTokens';
+import { hasPatternToken } from './patternTokens';
 
 /**
  * Returns the spec as JSON, which serves as a cache key. `box` is `{ width, height }` with an
@@ -13,10 +13,10 @@ export function serializePanelSpec({ sign, patterns = [], box }) {
     ...DEFAULT_SIGN_STYLE,
     ...sign
   };
-  const isUsed = ({ name }) => lines.some((line) => line.includes(formatPatternToken(name)));
+
   return JSON.stringify({
     sign: { lines, direction, blink, textSize, mirror, holdStill },
-    patterns: patterns.filter(isUsed),
+    patterns: patterns.filter(({ name }) => hasPatternToken(lines, name)),
     box
   });
 }

@@ -3,6 +3,11 @@ export function formatPatternToken(name) {
   return `{${name}}`;
 }
 
+export function hasPatternToken(lines, name) {
+  const token = formatPatternToken(name);
+  return lines.some((line) => line.includes(token));
+}
+
 /**
  * Splits `line` into `{ text }` and `{ text, pattern }` segments. Braces that name none of
  * `patterns` stay text.

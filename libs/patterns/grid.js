@@ -1,6 +1,7 @@
 // A grid is `{ width, height, cells }`, with one '0' or '1' per dot in `cells`, row by row.
 // A cell is `{ column, row }`, and may lie outside the grid.
 import { MAX_BRIGHTNESS } from '../marquee/textBlock';
+import { clampNumber } from '../numbers';
 
 export const LIT = '1';
 export const UNLIT = '0';
@@ -13,7 +14,7 @@ function getCellIndex({ width, height }, { column, row }) {
 
 /** Returns the cell `offset` cells on in reading order, clamped to the first and the last cell. */
 export function moveCell({ width, height }, { column, row }, offset) {
-  const index = Math.min(Math.max(row * width + column + offset, 0), width * height - 1);
+  const index = clampNumber(row * width + column + offset, 0, width * height - 1);
   return { column: index % width, row: Math.floor(index / width) };
 }
 

@@ -1,8 +1,7 @@
-import { formatPatternToken } from '../marquee/patternTokens';
+import { formatPatternToken, hasPatternToken } from '../marquee/patternTokens';
 
 export function findSignsUsingPattern(signs, patternName) {
-  const token = formatPatternToken(patternName);
-  return signs.filter(({ lines }) => lines.some((line) => line.includes(token)));
+  return signs.filter(({ lines }) => hasPatternToken(lines, patternName));
 }
 
 /** Returns only the `signs` that use the pattern, each with its tokens renamed in `lines`. */

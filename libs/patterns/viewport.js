@@ -1,4 +1,5 @@
 import { SIZES } from '../../constants/theme';
+import { clampNumber } from '../numbers';
 
 /** In points: the width of a key on a phone's keyboard. A grid that needs smaller cells scrolls. */
 const MIN_FITTED_CELL_SIZE = 32;
@@ -10,7 +11,7 @@ const MIN_PREVIEW_COLUMN_COUNT = 21;
 /** Centres a grid that is shorter than the view, and otherwise keeps the view inside the grid. */
 function clampOffset(offset, gridLength, viewLength) {
   const overflow = gridLength - viewLength;
-  return overflow <= 0 ? overflow / 2 : Math.min(Math.max(offset, 0), overflow);
+  return overflow <= 0 ? overflow / 2 : clampNumber(offset, 0, overflow);
 }
 
 /**

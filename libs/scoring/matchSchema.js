@@ -7,7 +7,7 @@ import {
   TEAMS,
   TENNIS_FORMAT_OPTIONS
 } from '../../constants/sports';
-import { colorSchema, createIntegerSchema, idSchema } from '../schemas';
+import { colorSchema, createIntegerSchema, idSchema, timestampSchema } from '../schemas';
 import { SET_ACTIONS } from './setActions';
 
 function createSportSchema(family) {
@@ -18,28 +18,24 @@ function createHistorySchema(entrySchema) {
   return v.pipe(v.array(entrySchema), v.maxLength(MAX_UNDO_COUNT));
 }
 
-const count = createIntegerSchema(0);
-const positiveCount = createIntegerSchema(1);
-const score = createIntegerSchema(0, MAX_SCORE);
-const target = createIntegerSchema(1, MAX_SCORE);
-const teamId = v.picklist(TEAMS);
-const pair = v.object({ a: count, b: count });
-const timestamp = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text)), 'Expected an ISO timestamp')
-);
+const countSchema = createIntegerSchema(0);
+const positiveCountSchema = createIntegerSchema(1);
+const scoreSchema = createIntegerSchema(0, MAX_SCORE);
+const targetSchema = createIntegerSchema(1, MAX_SCORE);
+const teamIdSchema = v.picklist(TEAMS);
+const pairSchema = v.object({ a: countSchema, b: countSchema });
 
-const team = v.object({
+const teamSchema = v.object({
   name: v.pipe(v.string(), v.nonEmpty()),
   color: colorSchema,
   players: v.optional(v.strictTuple([v.string(), v.string()]))
 });
 
 const clockEntries = {
-  clockMs: count,
-  injuryMs: count,
+  clockMs: countSchema,
+  injuryMs: countSchema,
   clockRunning: v.boolean(),
-  clockStartedAt: v.nullable(timestamp),
+  clockStartedAt: v.nullable(timestampSchema),
   status: v.picklist(['setup', 'live', 'paused', 'periodEnd', 'finished'])
 };
 const stoppedClockEntries = {
@@ -49,16 +45,16 @@ const stoppedClockEntries = {
 };
 
 const periodEntries = {
-  period: positiveCount,
-  sets: v.pipe(v.array(pair), v.nonEmpty()),
-  foulsA: count,
-  foulsB: count
+  period: positiveCountSchema,
+  sets: v.pipe(v.array(pairSchema), v.nonEmpty()),
+  foulsA: countSchema,
+  foulsB: countSchema
 };
 
 const actionEntries = {
-  team: v.nullable(teamId),
+  team: v.nullable(teamIdSchema),
   value: v.pipe(v.number(), v.safeInteger()),
-  at: timestamp,
+  at: timestampSchema,
   startsMatch: v.optional(v.literal(true))
 };
 
@@ -66,23 +62,23 @@ const matchEntries = {
   ...clockEntries,
   ...periodEntries,
   id: idSchema,
-  teamA: team,
-  teamB: team,
-  firstServer: teamId,
-  serving: teamId,
-  winner: v.nullable(teamId),
-  scoreA: score,
-  scoreB: score,
-  periodCount: positiveCount,
-  timeoutsA: count,
-  timeoutsB: count,
-  gamePointsA: count,
-  gamePointsB: count,
+  teamA: teamSchema,
+  teamB: teamSchema,
+  firstServer: teamIdSchema,
+  serving: teamIdSchema,
+  winner: v.nullable(teamIdSchema),
+  scoreA: scoreSchema,
+  scoreB: scoreSchema,
+  periodCount: positiveCountSchema,
+  timeoutsA: countSchema,
+  timeoutsB: countSchema,
+  gamePointsA: countSchema,
+  gamePointsB: countSchema,
   tiebreak: v.boolean(),
-  serveOrderChanges: pair,
+  serveOrderChanges: pairSchema,
   sidesSwapped: v.boolean(),
-  startedAt: v.nullable(timestamp),
-  endedAt: v.nullable(timestamp),
+  startedAt: v.nullable(timestampSchema),
+  endedAt: v.nullable(timestampSchema),
   endedEarly: v.boolean(),
   pointLog: v.pipe(v.string(), v.regex(/^[AB]*$/))
 };
@@ -95,46 +91,46 @@ const setMatchEntries = {
   )
 };
 
-const tennisFormat = v.object({
-  setsToWin: target,
-  gamesPerSet: target,
-  tiebreakAt: target,
+const tennisFormatSchema = v.object({
+  setsToWin: targetSchema,
+  gamesPerSet: targetSchema,
+  tiebreakAt: targetSchema,
   noAd: v.boolean(),
   finalSet: v.picklist(TENNIS_FORMAT_OPTIONS.finalSet)
 });
 
-const rallyFormat = v.object({
-  setsToWin: target,
-  pointsPerSet: target,
-  finalSetPoints: target,
-  pointCap: v.nullable(target),
-  changeEndsAt: target
+const rallyFormatSchema = v.object({
+  setsToWin: targetSchema,
+  pointsPerSet: targetSchema,
+  finalSetPoints: targetSchema,
+  pointCap: v.nullable(targetSchema),
+  changeEndsAt: targetSchema
 });
 
-const timedFormat = v.object({
-  periodCount: positiveCount,
-  periodMs: count,
-  overtimeMs: count,
+const timedFormatSchema = v.object({
+  periodCount: positiveCountSchema,
+  periodMs: countSchema,
+  overtimeMs: countSchema,
   hasClock: v.optional(v.boolean())
 });
 
-export const formatSchema = v.union([tennisFormat, rallyFormat, timedFormat]);
+export const formatSchema = v.union([tennisFormatSchema, rallyFormatSchema, timedFormatSchema]);
 
-const tennisMatch = v.object({
+const tennisMatchSchema = v.object({
   ...setMatchEntries,
   sport: createSportSchema('tennis'),
-  format: tennisFormat,
-  tiebreakScores: v.array(v.object({ setNumber: positiveCount, ...pair.entries })),
-  serviceTurns: pair
+  format: tennisFormatSchema,
+  tiebreakScores: v.array(v.object({ setNumber: positiveCountSchema, ...pairSchema.entries })),
+  serviceTurns: pairSchema
 });
 
-const rallyMatch = v.object({
+const rallyMatchSchema = v.object({
   ...setMatchEntries,
   sport: createSportSchema('rally'),
-  format: rallyFormat
+  format: rallyFormatSchema
 });
 
-const timedHistoryEntry = v.variant('type', [
+const timedHistoryEntrySchema = v.variant('type', [
   v.object({ ...actionEntries, type: v.picklist(['score', 'foul', 'timeout']) }),
   v.object({
     ...actionEntries,
@@ -148,16 +144,16 @@ const timedHistoryEntry = v.variant('type', [
   })
 ]);
 
-const timedMatch = v.object({
+const timedMatchSchema = v.object({
   ...matchEntries,
   sport: createSportSchema('timed'),
-  format: timedFormat,
-  history: createHistorySchema(timedHistoryEntry)
+  format: timedFormatSchema,
+  history: createHistorySchema(timedHistoryEntrySchema)
 });
 
 /** Validates a stored Match. No function of libs/scoring throws on its output. */
 export const matchSchema = v.pipe(
-  v.variant('sport', [tennisMatch, rallyMatch, timedMatch]),
+  v.variant('sport', [tennisMatchSchema, rallyMatchSchema, timedMatchSchema]),
   v.check(
     (match) => match.clockRunning === (match.clockStartedAt !== null),
     'clockStartedAt must be set exactly when clockRunning is true'

@@ -1,5 +1,6 @@
 import tinycolor from 'tinycolor2';
 import { COLORS } from '../../constants/theme';
+import { formatHexColor } from '../color/colors';
 
 const LIGHTNESS_STEP_PERCENT = 2;
 
@@ -9,5 +10,5 @@ export function getReadableColor(color) {
   while (!tinycolor.isReadable(candidate, COLORS.surface)) {
     candidate.lighten(LIGHTNESS_STEP_PERCENT);
   }
-  return candidate.toHexString().toUpperCase();
+  return formatHexColor(candidate);
 }

@@ -1,8 +1,9 @@
 // `countdownRemainingMs` is the time that was left at the latest start, pause or checkpoint, or
 // null before the start. `countdownEndsAt` is set only while the countdown runs.
-import { HOUR_MS, SECOND_MS } from './durations';
+import { DAY_MS, SECOND_MS } from '../../constants/time';
+import { clampNumber } from '../numbers';
 
-export const MAX_COUNTDOWN_MS = 24 * HOUR_MS - SECOND_MS;
+export const MAX_COUNTDOWN_MS = DAY_MS - SECOND_MS;
 
 export function isValidCountdownDuration(durationMs) {
   return Number.isInteger(durationMs) && durationMs >= SECOND_MS && durationMs <= MAX_COUNTDOWN_MS;
@@ -19,7 +20,7 @@ export function getCountdownStatus({ countdownEndsAt, countdownRemainingMs }) {
 export function getRemainingMs(timer, nowMs) {
   const checkpointMs = timer.countdownRemainingMs ?? timer.countdownTotalMs;
   if (timer.countdownEndsAt === null) return checkpointMs;
-  return Math.min(checkpointMs, Math.max(0, Date.parse(timer.countdownEndsAt) - nowMs));
+  return clampNumber(Date.parse(timer.countdownEndsAt) - nowMs, 0, checkpointMs);
 }
 
 export function pauseCountdown(timer, nowMs) {

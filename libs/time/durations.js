@@ -1,9 +1,8 @@
-const HUNDREDTH_MS = 10;
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 
-function padTwoDigits(value) {
+const HUNDREDTH_MS = 10;
+
+export function padTwoDigits(value) {
   return String(value).padStart(2, '0');
 }
 

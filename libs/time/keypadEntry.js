@@ -1,5 +1,6 @@
 // An entry is the six digits 'hhmmss'. Keys shift digits in from the right.
-import { formatDuration, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { formatDuration } from './durations';
 
 export const EMPTY_ENTRY = '000000';
 

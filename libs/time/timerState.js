@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { DEFAULT_COUNTDOWN_MINUTES } from '../../constants/clock';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { createIntegerSchema, timestampSchema } from '../schemas';
 import { checkpointCountdown, MAX_COUNTDOWN_MS } from './countdown';
-import { MINUTE_MS, SECOND_MS } from './durations';
 import { checkpointStopwatch } from './stopwatch';
 
 export const INITIAL_TIMER = {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ROUTES } from '../../../constants/routes';
 import useSignPlayback from '../../../hooks/marquee/useSignPlayback';
+import useWindowLayout from '../../../hooks/useWindowLayout';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
 import { useStores } from '../../../stores/storeContext';
 import ActionBar from '../../common/ActionBar';
@@ -11,7 +11,7 @@ import Button from '../../common/Button';
 export default function EditorActions({ hasDivider }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useWindowLayout().fontScale > 1;
   const { signDraft } = useStores();
   const hasTextError = useSignDraftStore((state) => state.textError !== null);
   const playSign = useSignPlayback();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '../../../constants/theme';
 import useMeasuredSize from '../../../hooks/useMeasuredSize';
+import useWindowLayout from '../../../hooks/useWindowLayout';
 import Grid from '../../common/Grid';
 import OptionTile from '../../common/OptionTile';
 import Section from '../../common/Section';
@@ -20,10 +19,9 @@ export default function StyleTiles({
 }) {
   const { t } = useTranslation();
   const label = t(`marquee.style.${fieldName}.label`);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const [size, handleLayout] = useMeasuredSize();
-  const isNarrow =
-    size !== null && size.width < MIN_ROW_WIDTHS[fieldName] * Math.min(fontScale, MAX_FONT_SCALE);
+  const isNarrow = size !== null && size.width < MIN_ROW_WIDTHS[fieldName] * fontScale;
 
   return (
     <Section label={label}>

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DEFAULT_SIGN_STYLE } from '../../../constants/sign';
 import { COLORS, LED_COLORS, SPACING } from '../../../constants/theme';
 import { renderStillImage } from '../../../hooks/panel/stillImage';
@@ -6,6 +6,7 @@ import useStillImage from '../../../hooks/panel/useStillImage';
 import { composeSymbolRow } from '../../../libs/signs/symbolRow';
 import Grid from '../../common/Grid';
 import ScalePressable from '../../common/ScalePressable';
+import StillImage from '../../panel/StillImage';
 
 const APPEARANCE = { ...DEFAULT_SIGN_STYLE, color: LED_COLORS.yellow };
 /** In points. The picture is scaled from this size to that of the tiles. */
@@ -32,7 +33,7 @@ export default function SymbolRow({ characters, columnCount, onSelect }) {
       {characters.map((character, index) => (
         <ScalePressable key={character} aria-label={character} onPress={() => onSelect(character)}>
           <View style={styles.tile}>
-            {uri && <Image source={{ uri }} fadeDuration={0} style={getImageStyle(index)} />}
+            <StillImage uri={uri} style={getImageStyle(index)} />
           </View>
         </ScalePressable>
       ))}

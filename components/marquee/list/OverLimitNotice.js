@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../../constants/theme';
 import useEditorNavigation from '../../../hooks/marquee/useEditorNavigation';
 import { isOverLimit } from '../../../libs/signs/signDraft';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
+import commonStyles from '../../common/commonStyles';
 import Notice from '../../common/Notice';
 
 /** Leads back to over-limit text that was in the editor when the app was closed. */
@@ -18,11 +17,7 @@ export default function OverLimitNotice() {
       tone="warning"
       message={t('marquee.list.overLimitDraft')}
       action={{ label: t('marquee.list.editDraft'), onPress: showEditor }}
-      style={styles.notice}
+      style={commonStyles.screenMargins}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md }
-});

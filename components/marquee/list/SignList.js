@@ -1,11 +1,12 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
+import { MINUTE_MS } from '../../../constants/time';
 import useRevealedRow from '../../../hooks/marquee/useRevealedRow';
 import useSignListActions from '../../../hooks/marquee/useSignListActions';
 import useFastScrollHandler from '../../../hooks/panel/useFastScrollHandler';
+import useCardMenu from '../../../hooks/useCardMenu';
 import useCurrentTime from '../../../hooks/useCurrentTime';
 import useWindowLayout from '../../../hooks/useWindowLayout';
 import { useSignDraftStore } from '../../../stores/signDraftStore';
@@ -18,7 +19,7 @@ import NewSignButton, { NEW_SIGN_BUTTON_SIZE } from './NewSignButton';
 import SignListItem, { ITEM_GAP, ITEM_HEIGHT } from './SignListItem';
 
 /** Midnight falls on a quarter of an hour in every time zone. */
-const DATE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
+const DATE_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 function getItemLayout(_signs, index) {
@@ -35,16 +36,21 @@ export default function SignList() {
   const setRevealedRow = useRevealedRow();
   const handleScroll = useFastScrollHandler();
   const listRef = useRef(null);
-  // `sheet.sign` outlives `sheet.name`, so that a closing sheet keeps its content.
-  const [sheet, setSheet] = useState({ name: null, sign: null });
-  const openMenu = useCallback(
+  const {
+    record: menuSign,
+    openMenu,
+    renameItem,
+    menuSheetProps,
+    renameSheetProps
+  } = useCardMenu();
+
+  const handleOpenMenu = useCallback(
     (sign) => {
       setRevealedRow(null);
-      setSheet({ name: 'menu', sign });
+      openMenu(sign);
     },
-    [setRevealedRow]
+    [openMenu, setRevealedRow]
   );
-  const showSheet = (name) => setSheet({ ...sheet, name });
 
   // An added or edited sign moves to the top of the list.
   const newestSignId = signs[0]?.id;
@@ -53,11 +59,6 @@ export default function SignList() {
   }, [newestSignId]);
 
   const columnCount = isLandscape && !isTablet ? 2 : 1;
-  const renameItem = {
-    label: t('common.rename'),
-    icon: 'pencil-outline',
-    onPress: () => showSheet('rename')
-  };
 
   return (
     <View style={styles.container}>
@@ -86,25 +87,19 @@ export default function SignList() {
             isSelected={item.id === selectedSignId}
             columnCount={columnCount}
             actions={actions}
-            onOpenMenu={openMenu}
+            onOpenMenu={handleOpenMenu}
             onReveal={setRevealedRow}
           />
         )}
       />
       <NewSignButton />
-      {sheet.sign && (
+      {menuSign && (
         <>
           <MenuSheet
-            isVisible={sheet.name === 'menu'}
-            title={sheet.sign.name}
-            items={[renameItem, ...actions.createMenuItems(sheet.sign)]}
-            onClose={() => showSheet(null)}
+            items={[renameItem, ...actions.createMenuItems(menuSign)]}
+            {...menuSheetProps}
           />
-          <RenameSignSheet
-            sign={sheet.sign}
-            isVisible={sheet.name === 'rename'}
-            onClose={() => showSheet(null)}
-          />
+          <RenameSignSheet sign={menuSign} {...renameSheetProps} />
         </>
       )}
     </View>

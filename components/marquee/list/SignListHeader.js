@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ROUTES } from '../../../constants/routes';
-import { MAX_FONT_SCALE } from '../../../constants/theme';
+import useWindowLayout from '../../../hooks/useWindowLayout';
 import IconButton from '../../common/IconButton';
 import PillButton from '../../common/PillButton';
 import TabHeader from '../../common/TabHeader';
@@ -14,8 +13,8 @@ const MIN_LABELED_WIDTH = 280;
 export default function SignListHeader({ width }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isNarrow = (width ?? windowWidth) < MIN_LABELED_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const { width: windowWidth, fontScale } = useWindowLayout();
+  const isNarrow = (width ?? windowWidth) < MIN_LABELED_WIDTH * fontScale;
   const buttonProps = {
     icon: 'view-grid-outline',
     label: t('marquee.templates.title'),

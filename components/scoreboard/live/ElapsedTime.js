@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { COLORS } from '../../../constants/theme';
+import { MINUTE_MS } from '../../../constants/time';
 import useCurrentTime from '../../../hooks/useCurrentTime';
 import { isInProgress } from '../../../libs/scoring/match';
 import { getElapsedMs } from '../../../libs/scoring/scoreboard';
-import { MINUTE_MS, splitDuration } from '../../../libs/time/durations';
+import { padTwoDigits, splitDuration } from '../../../libs/time/durations';
 import AppText from '../../common/AppText';
 
 /** Hours and minutes since the first action. A tick re-renders only this component. */
@@ -17,7 +18,7 @@ export default function ElapsedTime({ match }) {
   const { hours, minutes } = splitDuration(getElapsedMs(match, nowMs));
   return (
     <AppText color={COLORS.secondaryText}>
-      {t('scoreboard.live.elapsed', { hours, minutes: String(minutes).padStart(2, '0') })}
+      {t('scoreboard.live.elapsed', { hours, minutes: padTwoDigits(minutes) })}
     </AppText>
   );
 }

@@ -4,20 +4,15 @@ import { hasPeriods } from '../../../libs/scoring/scoreboard';
 import { isPlayedInSets } from '../../../libs/scoring/setRules';
 import { hasClock } from '../../../libs/scoring/timed/clock';
 import Grid from '../../common/Grid';
-import PanelFrame from '../../common/PanelFrame';
 import PointStatus from '../PointStatus';
-import ScoreTable from '../ScoreTable';
+import ScoreTablePanel from '../ScoreTablePanel';
 import ClockPanel from './ClockPanel';
 
 /** What belongs to both teams: the set table and labels, or the clock and scores by period. */
 export default function MatchOverview({ match, controls, onCorrectClock }) {
   const { isLandscape, isTablet, isWide } = useWindowLayout();
   const scale = useBoardScale();
-  const table = (
-    <PanelFrame>
-      <ScoreTable match={match} scale={scale} />
-    </PanelFrame>
-  );
+  const table = <ScoreTablePanel match={match} />;
 
   if (isPlayedInSets(match)) {
     return (

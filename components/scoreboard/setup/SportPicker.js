@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPORT_IDS, SPORTS } from '../../../constants/sports';
 import { COLORS } from '../../../constants/theme';
 import useBoardScale from '../../../hooks/scoreboard/useBoardScale';
@@ -15,8 +15,7 @@ const MAX_FONT_SCALE_FOR_FOUR_COLUMNS = 1;
 
 export default function SportPicker() {
   const { t } = useTranslation();
-  const { isTablet } = useWindowLayout();
-  const { fontScale } = useWindowDimensions();
+  const { isTablet, fontScale } = useWindowLayout();
   const scale = useBoardScale();
   const selectedSport = useMatchSetupStore((state) => state.setup.sport);
   const updateSetup = useMatchSetupStore((state) => state.updateSetup);

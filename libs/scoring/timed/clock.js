@@ -1,7 +1,9 @@
 // `clockMs` and `injuryMs` hold the reading at `clockStartedAt`, or the reading of a stopped
 // clock. The current reading is computed from them and `nowMs`, in milliseconds since the epoch.
 import { SPORTS } from '../../../constants/sports';
-import { MINUTE_MS, roundUpToSecond, SECOND_MS, splitDuration } from '../../time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { clampNumber } from '../../numbers';
+import { padTwoDigits, roundUpToSecond, splitDuration } from '../../time/durations';
 
 const MAX_INJURY_MS = 99 * MINUTE_MS - SECOND_MS;
 const MAX_STOPWATCH_MS = 1000 * MINUTE_MS - SECOND_MS;
@@ -42,7 +44,7 @@ function getInjuryStartMs(match) {
 /** Clamps `readingMs` to the period's range and splits it into `{ clockMs, injuryMs }`. */
 export function splitReading(match, readingMs) {
   const { minMs, maxMs } = getClockRange(match);
-  const totalMs = Math.min(Math.max(readingMs, minMs), maxMs);
+  const totalMs = clampNumber(readingMs, minMs, maxMs);
   const clockMs = Math.min(totalMs, getInjuryStartMs(match));
   return { clockMs, injuryMs: totalMs - clockMs };
 }
@@ -73,7 +75,7 @@ export function getInjuryMinute(match, nowMs) {
 /** Returns 'mm:ss'. Unlike formatDuration it has no hours, so that full time reads '90:00'. */
 export function formatReading(readingMs) {
   return [Math.floor(readingMs / MINUTE_MS), splitDuration(readingMs).seconds]
-    .map((value) => String(value).padStart(2, '0'))
+    .map(padTwoDigits)
     .join(':');
 }
 

@@ -1,5 +1,5 @@
 // An `entry` is a clock reading as the user types it: `{ minutes, seconds }`, both strings.
-import { MINUTE_MS, SECOND_MS } from '../../time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { formatReading, getClockRange, getReadingMs, roundReading } from './clock';
 
 export function createClockEntry(match, nowMs) {

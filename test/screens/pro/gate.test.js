@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
+import { DAY_MS } from '../../../constants/time';
 import { createFakeServices } from '../../fakeServices';
 import { launchApp, openTab, pressButton, relaunchApp, suspendApp } from '../../support/app';
 import { createMonthlyEntitlement } from '../../support/entitlements';
@@ -92,7 +92,7 @@ test('acceptance check 12: pro offline', async () => {
   await buyPro();
 
   services.billing.setReachable(false);
-  await relaunchApp(services, millisecondsInDay);
+  await relaunchApp(services, DAY_MS);
   await duplicateSign();
 
   expect(countStoredSigns()).toBe(5);
