@@ -6,6 +6,7 @@ import { createFakeNotifications } from '../dev/fakeNotifications';
 import { createFakePhotos } from '../dev/fakePhotos';
 import { createFakeEncoder } from './fakeEncoder';
 import { createFakeFiles } from './fakeFiles';
+import { createIdGenerator } from './fakeIds';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeMicrophone } from './fakeMicrophone';
 import { createFakeStorage } from './fakeStorage';
@@ -14,12 +15,12 @@ import { formatStoredRecords } from './support/storedRecords';
 /** `storedValues` seeds the storage, as in formatStoredRecords. Confirmations are accepted. */
 export function createFakeServices(storedValues = {}) {
   const files = createFakeFiles();
-  let idCount = 0;
+
   return {
     accelerometer: createFakeAccelerometer(),
     analytics: createFakeAnalytics(),
     billing: createFakeBilling(),
-    createId: () => `id-${++idCount}`,
+    createId: createIdGenerator(),
     dialogs: { requestConfirmation: jest.fn(async () => true) },
     display: createFakeDisplay(),
     encoder: createFakeEncoder(files),

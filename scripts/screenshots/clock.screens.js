@@ -1,13 +1,7 @@
-import { INITIAL_TIMER } from '../../libs/time/timerState';
+import { launchOnSegment } from '../../test/e2e/support/clock';
 import { test } from './fixtures';
 
 const START_TIME_MS = new Date(2027, 0, 9, 21, 41, 7).getTime();
-
-async function openSegment(app, name, timer = {}) {
-  await app.launch({ timer: { ...INITIAL_TIMER, ...timer } });
-  await app.openTab('Clock');
-  await app.pressButton(name);
-}
 
 async function pressKeys(app, keys) {
   for (const key of keys) await app.pressButton(key);
@@ -16,7 +10,7 @@ async function pressKeys(app, keys) {
 test.beforeEach(({ page }) => page.clock.setSystemTime(START_TIME_MS));
 
 test('clock', async ({ app, captureScreen }) => {
-  await openSegment(app, 'Clock');
+  await launchOnSegment(app, 'Clock');
   await captureScreen('clock');
   await app.pressButton('Full screen');
   await app.pressButton('Hide controls');
@@ -24,7 +18,7 @@ test('clock', async ({ app, captureScreen }) => {
 });
 
 test('countdown', async ({ app, page, captureScreen }) => {
-  await openSegment(app, 'Countdown');
+  await launchOnSegment(app, 'Countdown');
   await pressKeys(app, ['2', '5', '00', '00']);
   await captureScreen('countdown-too-long');
   await pressKeys(app, ['Clear', '9', '0', '00']);
@@ -40,7 +34,7 @@ test('countdown', async ({ app, page, captureScreen }) => {
 });
 
 test('finished countdown', async ({ app, page, captureScreen }) => {
-  await openSegment(app, 'Countdown');
+  await launchOnSegment(app, 'Countdown');
   await page.evaluate(() =>
     Object.assign(window.dotglow.notifications, { needsExactAlarmPermission: true })
   );
@@ -55,7 +49,10 @@ test('finished countdown', async ({ app, page, captureScreen }) => {
 });
 
 test('stopwatch', async ({ app, captureScreen }) => {
-  await openSegment(app, 'Stopwatch', { stopwatchElapsedMs: 70420, laps: [20050, 22350, 18900] });
+  await launchOnSegment(app, 'Stopwatch', {
+    stopwatchElapsedMs: 70420,
+    laps: [20050, 22350, 18900]
+  });
   await app.pressButton('Start');
   await captureScreen('stopwatch-running');
   await app.pressButton('Full screen');
@@ -64,7 +61,7 @@ test('stopwatch', async ({ app, captureScreen }) => {
 
 test('long stopwatch', async ({ app, captureScreen }) => {
   const laps = Array.from({ length: 1000 }, (_lap, index) => 40000 + ((index * 7919) % 5000));
-  await openSegment(app, 'Stopwatch', { stopwatchElapsedMs: 42600000, laps });
+  await launchOnSegment(app, 'Stopwatch', { stopwatchElapsedMs: 42600000, laps });
   await captureScreen('stopwatch-hours');
   await app.pressButton('Reset');
   await captureScreen('stopwatch-empty');

@@ -1,4 +1,9 @@
-import { buyPro, launchAsPro, openProScreen } from '../../test/e2e/support/pro';
+import {
+  buyPro,
+  launchAsPro,
+  openProScreen,
+  UNREACHABLE_ACCOUNT
+} from '../../test/e2e/support/pro';
 import { createSigns } from '../../test/support/signs';
 import { test } from './fixtures';
 
@@ -45,7 +50,7 @@ test('slow store', async ({ app, page, captureScreen }) => {
 });
 
 test('unreachable store', async ({ app, captureScreen }) => {
-  await app.launch({ sandboxAccount: { ownedProductType: null, isReachable: false } });
+  await app.launch({ sandboxAccount: UNREACHABLE_ACCOUNT });
   await openProScreen(app);
   await captureScreen('pro-unreachable');
 });

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakeServices';
-import { launchApp, openTab, pressButton, relaunchApp, toggleSwitch } from '../support/app';
-import { buyPro } from '../support/pro';
+import { launchApp, openTab, relaunchApp, toggleSwitch } from '../support/app';
+import { buyPro, navigateToProScreen } from '../support/pro';
 import { readStoredValues } from '../support/storedRecords';
 
 const OPTED_OUT = { keepAwake: true, shakeSwitch: true, clock24h: false, analyticsOn: false };
 
 async function buyProFromSettings() {
-  await openTab('Settings');
-  await pressButton(/Dotglow Pro/);
+  await navigateToProScreen();
   await buyPro();
 }
 

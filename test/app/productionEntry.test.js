@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
-import { advanceTime, openTab, pressButton } from '../support/app';
+import { advanceTime } from '../support/app';
+import { navigateToProScreen } from '../support/pro';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -38,8 +39,7 @@ test('boots to the empty sign list on the real services', async () => {
 test('reports the store as unreachable without the native billing module', async () => {
   await launchProductionApp();
 
-  await openTab('Settings');
-  await pressButton(/Dotglow Pro/);
+  await navigateToProScreen();
 
   expect(screen.getByText(/reach the store/)).toBeOnTheScreen();
 });

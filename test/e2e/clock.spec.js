@@ -1,3 +1,4 @@
+import { launchOnSegment } from './support/clock';
 import { expect, test } from './support/fixtures';
 
 const START_TIME_MS = new Date(2027, 0, 9, 12).getTime();
@@ -11,9 +12,7 @@ function setPageVisibility(page, visibilityState) {
 
 test('acceptance check 8: stopwatch in background', async ({ app, page }) => {
   await page.clock.setFixedTime(START_TIME_MS);
-  await app.launch();
-  await app.openTab('Clock');
-  await app.pressButton('Stopwatch');
+  await launchOnSegment(app, 'Stopwatch');
   await app.pressButton('Start');
   await page.clock.setFixedTime(START_TIME_MS + 10000);
 
@@ -26,9 +25,7 @@ test('acceptance check 8: stopwatch in background', async ({ app, page }) => {
 
 test('the end of a countdown is announced on another tab', async ({ app, page }) => {
   await page.clock.install();
-  await app.launch();
-  await app.openTab('Clock');
-  await app.pressButton('Countdown');
+  await launchOnSegment(app, 'Countdown');
   await app.pressButton('Start');
   await app.openTab('Settings');
 

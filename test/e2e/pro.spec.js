@@ -1,9 +1,7 @@
 import { createMonthlyEntitlement } from '../support/entitlements';
 import { createSigns } from '../support/signs';
 import { expect, test } from './support/fixtures';
-import { buyPro, openProScreen } from './support/pro';
-
-const UNREACHABLE_ACCOUNT = { ownedProductType: null, isReachable: false };
+import { buyPro, openProScreen, UNREACHABLE_ACCOUNT } from './support/pro';
 
 test('acceptance check 12: pro offline', async ({ app, page }) => {
   await app.launch({ sign: createSigns(3) });

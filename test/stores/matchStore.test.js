@@ -1,19 +1,16 @@
 import { undoAction } from '../../libs/scoring/match';
 import { createMatchStore } from '../../stores/matchStore';
-import { loadRepository } from '../../stores/storage/repository';
 import { createFakeStorage } from '../fakeStorage';
-import { AWAY, HOME, playPoints, SET_TO_A } from '../libs/scoring/matchBuilders';
+import { AWAY, HOME, playPoints, WHOLE_MATCH } from '../libs/scoring/matchBuilders';
+import { loadStoreDependencies } from './storeDependencies';
 
 const OPTIONS = { sport: 'tennis', teamA: HOME, teamB: AWAY };
-const WHOLE_MATCH = SET_TO_A + SET_TO_A;
 
 let storage;
 let store;
 
 async function loadStore() {
-  let idCount = 0;
-  const repository = await loadRepository(storage);
-  return createMatchStore({ repository, createId: () => `id-${++idCount}` });
+  return createMatchStore(await loadStoreDependencies(storage));
 }
 
 async function loadState() {

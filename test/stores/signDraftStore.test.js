@@ -1,8 +1,6 @@
 import { createSignDraftStore } from '../../stores/signDraftStore';
-import { createSign, createSigns } from '../support/signs';
+import { createSign, createSigns, FIVE_LINES } from '../support/signs';
 import { loadSignStore } from './signStoreSetup';
-
-const FIVE_LINES = '1\n2\n3\n4\n5';
 
 beforeEach(() => jest.useFakeTimers());
 

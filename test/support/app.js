@@ -48,6 +48,18 @@ export function pressButton(name) {
   return pressElement(screen.getByRole('button', { name }));
 }
 
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+/** Presses a button `pressCount` times with no render in between. */
+export function pressButtonRapidly(name, pressCount) {
+  const button = screen.getByRole('button', { name });
+  return act(async () => {
+    for (let index = 0; index < pressCount; index++) fireEvent.press(button);
+  });
+}
+
 export function selectOption(name) {
   return pressElement(screen.getByRole('radio', { name }));
 }
@@ -69,4 +81,12 @@ export async function enterText(label, text) {
 export async function moveSlider(label, value) {
   fireEvent(screen.getByLabelText(label), 'valueChange', value);
   await advanceTime(0);
+}
+
+export function shakeDevice({ accelerometer }) {
+  return act(async () => accelerometer.emitShake());
+}
+
+export function queryExitButton() {
+  return screen.queryByRole('button', { name: 'Exit full screen' });
 }

@@ -1,5 +1,5 @@
 import { createFakeServices } from '../fakeServices';
-import { launchApp, pressButton } from './app';
+import { launchApp, openTab, pressButton } from './app';
 import { LIFETIME_ENTITLEMENT } from './entitlements';
 
 /** Like createFakeServices, for a user who owns lifetime Pro. */
@@ -17,4 +17,9 @@ export function launchAsPro(storedValues) {
 /** Buys the preselected offer on the open Pro screen. */
 export function buyPro() {
   return pressButton('Continue · $9.99 a year');
+}
+
+export async function navigateToProScreen() {
+  await openTab('Settings');
+  await pressButton(/Dotglow Pro/);
 }

@@ -1,5 +1,7 @@
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
 
+export const FIVE_LINES = '1\n2\n3\n4\n5';
+
 export function createSign(overrides) {
   return {
     id: 'sign-1',

@@ -4,6 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import LedPanel from '../../../components/panel/LedPanel';
 import { drawPanel } from '../../../hooks/panel/panelShader';
+import { advanceTime } from '../../support/app';
 import { setAppState } from '../../support/device';
 
 jest.mock('../../../hooks/panel/panelShader', () => {
@@ -29,10 +30,6 @@ function createPanel({ sign, isPaused, isFocused = true, onRender = () => {} } =
       </Profiler>
     </NavigationContext>
   );
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function getBarColumn() {

@@ -1,9 +1,10 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { act, render, renderHook, screen } from '@testing-library/react-native';
+import { render, renderHook, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import DotStyleImage from '../../../components/panel/DotStyleImage';
 import SignImage from '../../../components/panel/SignImage';
 import useFastScrollHandler from '../../../hooks/panel/useFastScrollHandler';
+import { advanceTime } from '../../support/app';
 
 jest.unmock('../../../hooks/panel/dataUri');
 
@@ -12,7 +13,7 @@ function getImageUri() {
 }
 
 function waitForRendering() {
-  return act(() => jest.advanceTimersByTimeAsync(100));
+  return advanceTime(100);
 }
 
 /** Returns the colour at a relative position, each channel rounded to 0 or 1. */
@@ -64,11 +65,11 @@ describe('in a scrolling list', () => {
   async function renderWhileScrolling(text, pointsPerFrame) {
     const handleScroll = renderHook(useFastScrollHandler).result.current;
     handleScroll({ nativeEvent: { contentOffset: { y: 0 } } });
-    await act(() => jest.advanceTimersByTimeAsync(16));
+    await advanceTime(16);
     render(<SignImage sign={{ lines: [text] }} />);
     for (let frameIndex = 1; frameIndex <= 10; frameIndex++) {
       handleScroll({ nativeEvent: { contentOffset: { y: frameIndex * pointsPerFrame } } });
-      await act(() => jest.advanceTimersByTimeAsync(16));
+      await advanceTime(16);
     }
   }
 

@@ -1,11 +1,11 @@
-import { createSign } from '../../support/signs';
+import { createSign, matchSignCard } from '../../support/signs';
 import { launchAsPro } from './pro';
 
 /** Launches the app with `patterns`, opens the sign "Go team" and then its drawings. */
 export async function launchOnLibrary(app, { patterns = [], isPro = true } = {}) {
   const storedValues = { sign: [createSign({ holdStill: true })], pattern: patterns };
   await (isPro ? launchAsPro(app, storedValues) : app.launch(storedValues));
-  await app.pressButton(/^Go team, Edited/);
+  await app.pressButton(matchSignCard('Go team'));
   await app.pressButton('Draw');
 }
 

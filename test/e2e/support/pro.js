@@ -1,9 +1,11 @@
 import { LIFETIME_ENTITLEMENT } from '../../support/entitlements';
 
+export const UNREACHABLE_ACCOUNT = { ownedProductType: null, isReachable: false };
+
 /** Like `app.launch`, for a user who owns lifetime Pro. */
-export function launchAsPro(app, storedValues = {}, path = '/') {
+export function launchAsPro(app, storedValues = {}) {
   const sandboxAccount = { ownedProductType: 'lifetime', isReachable: true };
-  return app.launch({ entitlement: LIFETIME_ENTITLEMENT, sandboxAccount, ...storedValues }, path);
+  return app.launch({ entitlement: LIFETIME_ENTITLEMENT, sandboxAccount, ...storedValues });
 }
 
 /** Buys the preselected offer on the open Pro screen. */

@@ -2,6 +2,7 @@ import { METERING_INTERVAL_MS } from '../../../constants/effects';
 import { createBeatDetector } from '../../../libs/effects/beatDetector';
 import { convertEnergyToDb } from '../../../libs/effects/decibels';
 import { createPeakSmoother } from '../../../libs/effects/peakSmoother';
+import { createLehmerGenerator, LEHMER_MODULUS } from '../../support/random';
 
 const SAMPLES_PER_MS = 4;
 const DURATION_MS = 20000;
@@ -15,10 +16,10 @@ const KICK_AMPLITUDE = 0.4;
 
 const { abs, exp, floor, max, sin, sqrt, PI } = Math;
 
-/** A seeded Lehmer generator of numbers from 0 to 1. */
-function createRandom(seed) {
-  let state = seed;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+/** A seeded generator of numbers from 0 to 1. */
+function createRandomGenerator(seed) {
+  const getNextInteger = createLehmerGenerator(seed);
+  return () => getNextInteger() / LEHMER_MODULUS;
 }
 
 function sampleSine(frequencyHz, timeMs) {
@@ -27,7 +28,7 @@ function sampleSine(frequencyHz, timeMs) {
 
 /** Polls the waveform `getSample(timeMs)` as on `platform`: an average, or a smoothed peak. */
 function meterWaveform(getSample, { platform, seed }) {
-  const getRandom = createRandom(seed);
+  const getRandom = createRandomGenerator(seed);
   const smoothPeak = createPeakSmoother();
   const trace = [];
   let averagePower = 0;
@@ -54,7 +55,7 @@ function meterWaveform(getSample, { platform, seed }) {
  * the crowd's RMS level relative to the start of a kick.
  */
 export function createMusicTrace({ bpm, crowdDb, platform, seed }) {
-  const getRandom = createRandom(seed);
+  const getRandom = createRandomGenerator(seed);
   const sampleNoise = () => 2 * (getRandom() + getRandom() + getRandom() - 1.5);
   const periodMs = 60000 / bpm;
   const beatCount = floor((DURATION_MS - FIRST_BEAT_MS) / periodMs);

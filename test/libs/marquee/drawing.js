@@ -6,11 +6,14 @@ export function parseRows(drawing) {
   return drawing.trim().split(/\s+/);
 }
 
-/** Returns one frame of `layout` as rows of `#` and `.`. */
-export function drawFrame(layout, { scrollOffset = 0, elapsedMs = 0 } = {}) {
-  const frame = computeFrame(layout, { scrollOffset, elapsedMs });
+/** Returns `frame` as rows of `#` and `.`. */
+export function formatFrame(frame, columnCount) {
   const dots = Array.from(frame, (brightness) => (brightness > 0 ? '#' : '.')).join('');
-  return dots.match(new RegExp(`.{${layout.columnCount}}`, 'g'));
+  return dots.match(new RegExp(`.{${columnCount}}`, 'g'));
+}
+
+export function drawFrame(layout, { scrollOffset = 0 } = {}) {
+  return formatFrame(computeFrame(layout, { scrollOffset, elapsedMs: 0 }), layout.columnCount);
 }
 
 export function cropRows(rows) {

@@ -7,7 +7,8 @@ import {
   ONE_SET_ALL,
   playPoints,
   SET_TO_A,
-  SIX_ALL
+  SIX_ALL,
+  WHOLE_MATCH
 } from './matchBuilders';
 
 const FIVE_LOVE = expandGames('AAAAA');
@@ -36,7 +37,7 @@ describe('getLabels', () => {
       `${SIX_ALL}AABBBBBB`,
       [{ type: 'tiebreak' }, { type: 'setPoint', team: 'B', count: 4 }]
     ],
-    ['a finished match', SET_TO_A + SET_TO_A, []]
+    ['a finished match', WHOLE_MATCH, []]
   ])('labels %s', (_, points, expected) => {
     expect(getLabels(playPoints(points))).toEqual(expected);
   });
@@ -86,7 +87,7 @@ describe('getLastDecision', () => {
     ['a point within a game', 'AAAAB', null],
     ['a game', 'BBBB', { type: 'game', team: 'B' }],
     ['a set', SET_TO_A, { type: 'set', team: 'A' }],
-    ['the match', SET_TO_A + SET_TO_A, { type: 'match', team: 'A' }]
+    ['the match', WHOLE_MATCH, { type: 'match', team: 'A' }]
   ])('describes %s', (_, points, expected) => {
     expect(getLastDecision(playPoints(points))).toEqual(expected);
   });

@@ -15,10 +15,9 @@ import {
   ONE_SET_ALL,
   playPoints,
   SET_TO_A,
-  SIX_ALL
+  SIX_ALL,
+  WHOLE_MATCH
 } from './matchBuilders';
-
-const WHOLE_MATCH = SET_TO_A + SET_TO_A;
 
 describe('createMatch', () => {
   test('starts a live best-of-three match with team A serving', () => {

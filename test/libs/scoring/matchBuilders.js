@@ -22,6 +22,10 @@ export function applyAt(match, seconds, type, fields = {}) {
   return applyAction(match, { type, at: new Date(getTimeMs(seconds)).toISOString(), ...fields });
 }
 
+export function advancePeriod(match) {
+  return applyAt(applyAt(match, 0, 'endPeriod'), 0, 'nextPeriod');
+}
+
 /** Plays one point per letter of `points`: 'AAB'. */
 export function playPoints(points, match = createTestMatch()) {
   return [...points].reduce((current, team) => applyAt(current, 0, 'score', { team }), match);
@@ -39,6 +43,7 @@ export function listServers(points, match) {
 
 export const SET_TO_A = expandGames('AAAAAA');
 export const SET_TO_B = expandGames('BBBBBB');
+export const WHOLE_MATCH = SET_TO_A + SET_TO_A;
 export const ONE_SET_ALL = SET_TO_A + SET_TO_B;
 export const FIVE_ALL = expandGames('AB'.repeat(5));
 export const SIX_ALL = expandGames('AB'.repeat(6));

@@ -1,13 +1,10 @@
 import { EMOJI_GLYPHS } from '../../../constants/emojiGlyphs';
 import { composeSymbolRow } from '../../../libs/signs/symbolRow';
-import { cropRows, parseRows } from '../marquee/drawing';
+import { cropRows, formatFrame, parseRows } from '../marquee/drawing';
 
 function drawTile({ frame, columnCount, rowCount }, tileIndex) {
-  const dots = Array.from(frame, (brightness) => (brightness > 0 ? '#' : '.')).join('');
-  return Array.from({ length: rowCount }, (_, row) => {
-    const start = row * columnCount + tileIndex * rowCount;
-    return dots.slice(start, start + rowCount);
-  });
+  const start = tileIndex * rowCount;
+  return formatFrame(frame, columnCount).map((row) => row.slice(start, start + rowCount));
 }
 
 test('every symbol is whole in its own tile', () => {

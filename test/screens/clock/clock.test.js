@@ -1,17 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { INITIAL_TIMER } from '../../../libs/time/timerState';
 import { createFakeServices } from '../../fakeServices';
 import {
   advanceTime,
   openTab,
   pressButton,
+  pressButtons,
   relaunchApp,
   resizeWindow,
   selectOption,
+  shakeDevice,
   suspendApp
 } from '../../support/app';
-import { getReading, launchOnSegment, pressButtons, selectSegment } from '../../support/clock';
 import { WINDOW_SIZES } from '../../support/device';
+import { getReading, launchOnSegment, selectSegment } from './clockDriver';
 
 describe('the clock', () => {
   test('shows midnight as 12:00 AM of the next day', async () => {
@@ -42,10 +44,10 @@ describe('the full-screen view', () => {
     ['Countdown', 'Yellow'],
     ['Stopwatch', 'Cyan']
   ])('of %s turns %s on a shake', async (segment, expectedColor) => {
-    const { accelerometer } = await launchOnSegment(segment);
+    const services = await launchOnSegment(segment);
     await pressButton('Full screen');
 
-    await act(async () => accelerometer.emitShake());
+    await shakeDevice(services);
     await pressButton('Exit full screen');
     await resizeWindow(WINDOW_SIZES.tablet);
 

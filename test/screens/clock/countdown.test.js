@@ -3,13 +3,14 @@ import {
   advanceTime,
   openTab,
   pressButton,
+  pressButtons,
   relaunchApp,
   resizeWindow,
   sendAppToBackground,
   suspendApp
 } from '../../support/app';
-import { getReading, launchOnSegment, pressButtons } from '../../support/clock';
 import { WINDOW_SIZES } from '../../support/device';
+import { getReading, launchOnSegment } from './clockDriver';
 
 const FINISHED_MESSAGE = 'Time’s up. Your countdown has finished.';
 const DENIED_MESSAGE = 'Notifications are off, so no alert will come if you leave Dotglow.';

@@ -10,7 +10,7 @@ import {
   suspendApp
 } from '../../support/app';
 import { WINDOW_SIZES } from '../../support/device';
-import { getLightLabel, openEffects, startEffect, tapLight } from './effectActions';
+import { getLightLabel, openEffects, startEffect, tapLight } from './effectDriver';
 
 const STEP_INDEX_3_HZ = 13;
 const STEP_INDEX_20_HZ = 23;

@@ -6,7 +6,7 @@ import {
   sendAppToBackground,
   suspendApp
 } from '../../support/app';
-import { getLightLabel, openEffects, startEffect, tapLight } from './effectActions';
+import { getLightLabel, openEffects, startEffect, tapLight } from './effectDriver';
 
 const DENIED = { status: 'denied', canAskAgain: false };
 const GRANTED = { status: 'granted', canAskAgain: true };

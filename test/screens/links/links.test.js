@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeLinks } from '../../fakeLinks';
 import { createFakeServices } from '../../fakeServices';
-import { advanceTime, launchApp, pressButton } from '../../support/app';
+import { advanceTime, launchApp, pressButton, queryExitButton } from '../../support/app';
 import { createSign } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
 
@@ -24,10 +24,6 @@ function launchWithLink(path, storedValues) {
 
 async function launchThenOpenLink(path, storedValues) {
   return openLink(await launchApp(createFakeServices(storedValues)), path);
-}
-
-function queryExitButton() {
-  return screen.queryByRole('button', { name: 'Exit full screen' });
 }
 
 describe.each([

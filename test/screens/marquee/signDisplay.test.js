@@ -1,11 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, moveSlider, pressButton } from '../../support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  moveSlider,
+  pressButton,
+  queryExitButton,
+  shakeDevice
+} from '../../support/app';
 import { createSign } from '../../support/signs';
-import { getPanelProps, launchAndPress, readStoredSigns } from './signHelpers';
+import { getPanelProps, launchAndPress, readStoredSigns } from './signDriver';
 
 const playSign = (signOverrides) => launchAndPress('Play Go team', signOverrides);
-const shakeDevice = ({ accelerometer }) => act(async () => accelerometer.emitShake());
-const queryExitButton = () => screen.queryByRole('button', { name: 'Exit full screen' });
 
 test('acceptance check 3: play and shake', async () => {
   const services = await playSign();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   enterText,
@@ -14,16 +14,15 @@ import {
 import { setWindowSize, WINDOW_SIZES } from '../../support/device';
 import { createPattern } from '../../support/patterns';
 import { launchAsPro } from '../../support/pro';
-import { createSign, createSigns, matchSignCard } from '../../support/signs';
+import { createSign, createSigns, FIVE_LINES, matchSignCard } from '../../support/signs';
 import {
-  FIVE_LINES,
+  getMessageField,
   getPanelProps,
   launchAndPress,
   launchWithSigns,
+  moveCursor,
   readStoredSigns
-} from './signHelpers';
-
-const getMessageField = () => screen.getByLabelText('Message');
+} from './signDriver';
 
 async function editSignText(text) {
   const services = await launchAndPress(matchSignCard('Go team'));
@@ -76,9 +75,7 @@ test('the preview and the Display show every chosen setting', async () => {
 
 test('a symbol is inserted at the cursor', async () => {
   await editSignText('I  YOU');
-  fireEvent(getMessageField(), 'selectionChange', {
-    nativeEvent: { selection: { start: 2, end: 2 } }
-  });
+  moveCursor(2);
 
   await pressButton('Symbols');
   await pressButton('❤️');

@@ -1,8 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { enterText, launchApp, pressButton, selectOption } from '../../support/app';
+import { screen } from '@testing-library/react-native';
+import {
+  enterText,
+  launchApp,
+  pressButton,
+  pressButtonRapidly,
+  pressButtons,
+  selectOption
+} from '../../support/app';
 import { buyPro, launchAsPro } from '../../support/pro';
 import { createSign, createSigns, matchSignCard } from '../../support/signs';
-import { launchAndPress, launchWithSigns, readStoredSigns } from './signHelpers';
+import { getMessageField, launchAndPress, launchWithSigns, readStoredSigns } from './signDriver';
 
 test('acceptance check 1: empty first launch', async () => {
   await launchApp();
@@ -85,7 +92,7 @@ describe('templates', () => {
 
     await chooseTemplate('Store', 'Half price');
 
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('50% OFF');
+    expect(getMessageField()).toHaveDisplayValue('50% OFF');
     expect(readStoredSigns(services)).toMatchObject([
       { templateId: 'halfPrice', gradient: 'flame' }
     ]);
@@ -94,12 +101,7 @@ describe('templates', () => {
   test('a double tap adds one sign', async () => {
     const services = await launchApp();
     await pressButton('Browse templates');
-    const card = screen.getByRole('button', { name: 'Encore' });
-
-    await act(async () => {
-      fireEvent.press(card);
-      fireEvent.press(card);
-    });
+    await pressButtonRapidly('Encore', 2);
 
     expect(readStoredSigns(services)).toHaveLength(1);
   });
@@ -120,7 +122,7 @@ describe('templates', () => {
     expect(readStoredSigns(services)).toEqual([]);
     await buyPro();
 
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('LEGEND');
+    expect(getMessageField()).toHaveDisplayValue('LEGEND');
   });
 });
 
@@ -132,7 +134,7 @@ describe('the free limit', () => {
   ])('%s beyond three opens the Pro screen', async (_label, buttonNames) => {
     const services = await launchWithSigns(createSigns(3));
 
-    for (const buttonName of buttonNames) await pressButton(buttonName);
+    await pressButtons(...buttonNames);
 
     expect(screen.getByRole('button', { name: /^Continue/ })).toBeOnTheScreen();
     expect(readStoredSigns(services)).toHaveLength(3);

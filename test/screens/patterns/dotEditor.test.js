@@ -6,13 +6,8 @@ import { formatGrid } from '../../support/patterns';
 import { createProServices } from '../../support/pro';
 import { createSign } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
-import {
-  dragThroughPoints,
-  drawStroke,
-  getCellPoint,
-  getMessageText,
-  launchOnLibrary
-} from './patternHelpers';
+import { getMessageField } from '../marquee/signDriver';
+import { dragThroughPoints, drawStroke, getCellPoint, launchOnLibrary } from './patternDriver';
 
 let services;
 
@@ -44,7 +39,7 @@ test('a new drawing is inserted in the sign', async () => {
 
   await pressButton('Insert in sign');
 
-  expect(getMessageText()).toBe('GO TEAM{Drawing 1}');
+  expect(getMessageField()).toHaveProp('value', 'GO TEAM{Drawing 1}');
 });
 
 test('leaving an untouched grid saves nothing', async () => {

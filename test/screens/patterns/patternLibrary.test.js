@@ -1,14 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakeServices';
-import { enterText, pressButton } from '../../support/app';
+import { enterText, pressButton, pressButtonRapidly } from '../../support/app';
 import { createPattern, formatGrid } from '../../support/patterns';
 import { buyPro, createProServices } from '../../support/pro';
 import { createSign } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
-import { getMessageText, launchOnLibrary } from './patternHelpers';
+import { getMessageField, moveCursor } from '../marquee/signDriver';
+import { launchOnLibrary } from './patternDriver';
 
 /** Opens the library, with the drawings Crown and Star, for a user without Pro. */
-function launchWithSigns(signs = [createSign({ lines: ['GO {Crown}'] })]) {
+function launchOnLibraryWithSigns(signs = [createSign({ lines: ['GO {Crown}'] })]) {
   const patterns = [createPattern(), createPattern({ id: 'pattern-2', name: 'Star' })];
   return launchOnLibrary(createFakeServices({ sign: signs, pattern: patterns }));
 }
@@ -24,40 +25,35 @@ async function enterNewName(name) {
 }
 
 test('a double tap inserts a drawing once', async () => {
-  await launchWithSigns();
-  const insertButton = screen.getByRole('button', { name: 'Insert Star' });
+  await launchOnLibraryWithSigns();
 
-  await act(async () => {
-    fireEvent.press(insertButton);
-    fireEvent.press(insertButton);
-  });
+  await pressButtonRapidly('Insert Star', 2);
 
-  expect(getMessageText()).toBe('GO {Crown}{Star}');
+  expect(getMessageField()).toHaveProp('value', 'GO {Crown}{Star}');
 });
 
 test('a drawing is inserted at the cursor', async () => {
-  await launchWithSigns();
+  await launchOnLibraryWithSigns();
   await pressButton('Back');
-  const selection = { start: 2, end: 2 };
-  fireEvent(screen.getByLabelText('Message'), 'selectionChange', { nativeEvent: { selection } });
+  moveCursor(2);
 
   await pressButton('Draw');
   await pressButton('Insert Star');
 
-  expect(getMessageText()).toBe('GO{Star} {Crown}');
+  expect(getMessageField()).toHaveProp('value', 'GO{Star} {Crown}');
 });
 
 describe('without Pro', () => {
   test('a saved drawing can still be inserted', async () => {
-    await launchWithSigns();
+    await launchOnLibraryWithSigns();
 
     await pressButton('Insert Star');
 
-    expect(getMessageText()).toBe('GO {Crown}{Star}');
+    expect(getMessageField()).toHaveProp('value', 'GO {Crown}{Star}');
   });
 
   test('the Pro screen lists the dot editor first', async () => {
-    await launchWithSigns();
+    await launchOnLibraryWithSigns();
 
     await pressButton('New drawing');
 
@@ -70,7 +66,7 @@ describe('without Pro', () => {
     ['New drawing', 'Grid of 9 by 7, 0 dots lit'],
     ['Edit Crown', 'Grid of 5 by 7, 21 dots lit']
   ])('"%s" reaches the dot editor through a purchase', async (buttonName, expectedGridLabel) => {
-    await launchWithSigns();
+    await launchOnLibraryWithSigns();
 
     await pressButton(buttonName);
     await buyPro();
@@ -105,13 +101,13 @@ describe('after a saved drawing is cleared and drawn over', () => {
   test('inserting it continues once the user has answered', async () => {
     await pressButton('Insert in sign');
 
-    expect(getMessageText()).toBe('GO TEAM{Crown}');
+    expect(getMessageField()).toHaveProp('value', 'GO TEAM{Crown}');
   });
 });
 
 describe('renaming', () => {
   test('rewrites the token in a stored sign without changing its edit date', async () => {
-    const { storage } = await launchWithSigns();
+    const { storage } = await launchOnLibraryWithSigns();
 
     await enterNewName(' Gold  hat ');
     await pressButton('Save');
@@ -122,13 +118,13 @@ describe('renaming', () => {
   });
 
   test('rewrites the token in the open sign editor', async () => {
-    await launchWithSigns();
+    await launchOnLibraryWithSigns();
 
     await enterNewName('Hat');
     await pressButton('Save');
     await pressButton('Insert Hat');
 
-    expect(getMessageText()).toBe('GO {Hat}{Hat}');
+    expect(getMessageField()).toHaveProp('value', 'GO {Hat}{Hat}');
   });
 
   test.each([
@@ -136,7 +132,7 @@ describe('renaming', () => {
     ['{Hat}', 'Use a name without { or }.'],
     ['\u200E', 'Enter a name.']
   ])('refuses the name %j', async (name, expectedError) => {
-    await launchWithSigns();
+    await launchOnLibraryWithSigns();
 
     await enterNewName(name);
 
@@ -144,7 +140,7 @@ describe('renaming', () => {
   });
 
   test('refuses a name that would make a sign too long', async () => {
-    await launchWithSigns([createSign({ lines: ['{Crown}'.padEnd(500, '!')] })]);
+    await launchOnLibraryWithSigns([createSign({ lines: ['{Crown}'.padEnd(500, '!')] })]);
 
     await enterNewName('Crowns');
 
@@ -155,7 +151,7 @@ describe('renaming', () => {
 
 describe('deleting', () => {
   test('says how many signs use the drawing', async () => {
-    const { dialogs } = await launchWithSigns([
+    const { dialogs } = await launchOnLibraryWithSigns([
       createSign({ lines: ['{Crown}{Crown}'] }),
       createSign({ id: 'sign-2', name: 'King', lines: ['KING {Crown}'] }),
       createSign({ id: 'sign-3', name: 'Plain', lines: ['Crown'] })
@@ -172,7 +168,7 @@ describe('deleting', () => {
     [true, ['Star']],
     [false, ['Crown', 'Star']]
   ])('with the answer %s leaves %j', async (isConfirmed, expectedNames) => {
-    const { dialogs, storage } = await launchWithSigns();
+    const { dialogs, storage } = await launchOnLibraryWithSigns();
     dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
     await chooseMenuItem('Delete');

@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import billingWithoutModule from '../../../services/billing';
 import { createFakeServices } from '../../fakeServices';
-import {
-  advanceTime,
-  launchApp,
-  openTab,
-  pressButton,
-  relaunchApp,
-  suspendApp
-} from '../../support/app';
+import { advanceTime, launchApp, openTab, relaunchApp, suspendApp } from '../../support/app';
 import { createMonthlyEntitlement } from '../../support/entitlements';
-import { createProServices } from '../../support/pro';
+import { createProServices, navigateToProScreen } from '../../support/pro';
 import { readStoredValues } from '../../support/storedRecords';
 
 const FREE_STATUS = 'You’re on the free plan';
@@ -80,9 +73,7 @@ test('unlocks Pro for a purchase that completed while the app was closed', async
 
 test('says that the store is unreachable in a build without the native module', async () => {
   await launchApp({ ...createFakeServices(), billing: billingWithoutModule });
-  await openTab('Settings');
-
-  await pressButton(/Dotglow Pro/);
+  await navigateToProScreen();
 
   expect(screen.getByText('Can’t reach the store')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../constants/time';
 import { createFakeServices } from '../../fakeServices';
-import { launchApp, openTab, pressButton, relaunchApp, suspendApp } from '../../support/app';
+import { launchApp, pressButton, relaunchApp, suspendApp } from '../../support/app';
 import { createMonthlyEntitlement } from '../../support/entitlements';
-import { buyPro } from '../../support/pro';
+import { buyPro, navigateToProScreen } from '../../support/pro';
 import { createSigns, matchSignCard } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
+import { getMessageField } from '../marquee/signDriver';
 
 let services;
 
@@ -48,8 +49,7 @@ describe('a gated action', () => {
   test('does not run after a later purchase from Settings', async () => {
     await pressButton('Close');
 
-    await openTab('Settings');
-    await pressButton(/Dotglow Pro/);
+    await navigateToProScreen();
     await buyPro();
 
     expect(countStoredSigns()).toBe(3);
@@ -83,7 +83,7 @@ test('a sign beyond the free limit still opens in the editor after Pro lapses', 
 
   await pressButton(matchSignCard('Sign 4'));
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('SIGN 4');
+  expect(getMessageField()).toHaveDisplayValue('SIGN 4');
 });
 
 test('acceptance check 12: pro offline', async () => {

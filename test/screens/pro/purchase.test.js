@@ -3,22 +3,16 @@ import { createFakeServices } from '../../fakeServices';
 import {
   advanceTime,
   launchApp,
-  openTab,
   pressButton,
   relaunchApp,
   resizeWindow,
   selectOption
 } from '../../support/app';
 import { WINDOW_SIZES } from '../../support/device';
-import { buyPro, createProServices } from '../../support/pro';
+import { buyPro, createProServices, navigateToProScreen } from '../../support/pro';
 
 const FREE_STATUS = 'You’re on the free plan';
 const YEARLY_STATUS = 'You have Pro · Yearly';
-
-async function navigateToProScreen() {
-  await openTab('Settings');
-  await pressButton(/Dotglow Pro/);
-}
 
 async function openProScreen(services = createFakeServices()) {
   await launchApp(services);

@@ -1,14 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createTestMatch,
   HOME,
   playPoints,
   SET_TO_A,
-  SIX_ALL
+  SIX_ALL,
+  WHOLE_MATCH
 } from '../../libs/scoring/matchBuilders';
 import {
   advanceTime,
   pressButton,
+  pressButtonRapidly,
   pressElement,
   resizeWindow,
   selectOption
@@ -22,7 +24,7 @@ import {
   tapPoints
 } from './scoreboardDriver';
 
-const AT_MATCH_POINT = playPoints((SET_TO_A + SET_TO_A).slice(1));
+const AT_MATCH_POINT = playPoints(WHOLE_MATCH.slice(1));
 
 describe('scoring', () => {
   test('acceptance check 6: tennis deuce', async () => {
@@ -46,9 +48,8 @@ describe('scoring', () => {
 
   test('counts each of three taps that arrive before a render', async () => {
     await startSport('Tennis');
-    const pad = screen.getByRole('button', { name: 'Point for Home' });
 
-    await act(async () => [pad, pad, pad].forEach((element) => fireEvent.press(element)));
+    await pressButtonRapidly('Point for Home', 3);
 
     expect(getScores()).toEqual(['Home: 40', 'Away: 0']);
   });

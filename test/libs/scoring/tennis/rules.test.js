@@ -10,7 +10,8 @@ import {
   ONE_SET_ALL,
   playPoints,
   SET_TO_A,
-  SIX_ALL
+  SIX_ALL,
+  WHOLE_MATCH
 } from '../matchBuilders';
 
 describe('games', () => {
@@ -163,7 +164,7 @@ describe('serve', () => {
   });
 
   test('is null after the match', () => {
-    expect(getServe(playPoints(SET_TO_A + SET_TO_A))).toBeNull();
+    expect(getServe(playPoints(WHOLE_MATCH))).toBeNull();
   });
 });
 

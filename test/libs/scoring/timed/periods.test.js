@@ -3,11 +3,7 @@ import { getResult } from '../../../../libs/scoring/result';
 import { getPeriodLabel, getSetTableRow } from '../../../../libs/scoring/scoreboard';
 import { syncClock } from '../../../../libs/scoring/timed/clock';
 import { getPeriodOptions } from '../../../../libs/scoring/timed/periods';
-import { applyAt, createTestMatch, getTimeMs, playPoints } from '../matchBuilders';
-
-function advancePeriod(match) {
-  return applyAt(applyAt(match, 0, 'endPeriod'), 0, 'nextPeriod');
-}
+import { advancePeriod, applyAt, createTestMatch, getTimeMs, playPoints } from '../matchBuilders';
 
 function runToBuzzer(match) {
   return syncClock(applyAt(match, 0, 'startClock'), getTimeMs(720));

@@ -1,8 +1,8 @@
 import { computeStatistics } from '../../../../libs/scoring/statistics';
-import { applyAt, createTestMatch, playPoints } from '../matchBuilders';
+import { advancePeriod, applyAt, createTestMatch, playPoints } from '../matchBuilders';
 
 const firstQuarter = applyAt(createTestMatch('basketball'), 0, 'score', { team: 'A', value: 3 });
-const secondQuarter = applyAt(applyAt(firstQuarter, 0, 'endPeriod'), 0, 'nextPeriod');
+const secondQuarter = advancePeriod(firstQuarter);
 const match = playPoints('BBAB', secondQuarter);
 
 test('counts a three-pointer as three points', () => {

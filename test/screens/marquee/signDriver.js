@@ -1,11 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import LedPanel from '../../../components/panel/LedPanel';
 import { createFakeServices } from '../../fakeServices';
 import { launchApp, pressButton } from '../../support/app';
 import { createSign } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
-
-export const FIVE_LINES = '1\n2\n3\n4\n5';
 
 export function launchWithSigns(signs = [createSign()]) {
   return launchApp(createFakeServices({ sign: signs }));
@@ -25,4 +23,13 @@ export function readStoredSigns({ storage }) {
 /** Returns the props of the topmost live panel; a canvas has no pixels in Jest. */
 export function getPanelProps() {
   return screen.UNSAFE_getAllByType(LedPanel).at(-1).props;
+}
+
+export function getMessageField() {
+  return screen.getByLabelText('Message');
+}
+
+export function moveCursor(index) {
+  const selection = { start: index, end: index };
+  fireEvent(getMessageField(), 'selectionChange', { nativeEvent: { selection } });
 }

@@ -1,6 +1,6 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, openTab, pressButton } from './app';
+import { advanceTime, launchApp, openTab } from '../../support/app';
 
 // On iOS the control is a native view, whose segments are not in the test tree.
 export async function selectSegment(label) {
@@ -16,10 +16,6 @@ export async function launchOnSegment(label, services) {
   await openTab('Clock');
   await selectSegment(label);
   return launchedServices;
-}
-
-export async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
 }
 
 export function getReading() {

@@ -1,18 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { launchApp, pressButton } from '../../support/app';
+import { matchSignCard } from '../../support/signs';
 
 /** Launches the app, opens the sign "Go team" and then its drawings. Returns `services`. */
 export async function launchOnLibrary(services) {
   await launchApp(services);
-  await pressButton(/^Go team, Edited/);
+  await pressButton(matchSignCard('Go team'));
   await pressButton('Draw');
   return services;
-}
-
-export function getMessageText() {
-  return screen.getByLabelText('Message').props.value;
 }
 
 /** The measured box is too low for any grid, so cells are 44 points from the top-left corner. */
