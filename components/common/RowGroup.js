@@ -4,9 +4,9 @@ import { COLORS, RADII } from '../../constants/theme';
 import commonStyles from './commonStyles';
 
 /** A card of rows with a divider between each pair. */
-export default function RowGroup({ style, children }) {
+export default function RowGroup({ children }) {
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <View key={row.key} style={index > 0 && commonStyles.divider}>
           {row}

@@ -7,11 +7,10 @@ export default function TextButton({
   label,
   color = COLORS.accent,
   textVariant = 'bodyStrong',
-  style,
   ...pressableProps
 }) {
   return (
-    <ScalePressable style={[styles.button, style]} {...pressableProps}>
+    <ScalePressable style={styles.button} {...pressableProps}>
       <AppText variant={textVariant} color={color}>
         {label}
       </AppText>

@@ -9,7 +9,6 @@ export default function ValueSlider({
   valueText,
   minimum,
   maximum,
-  step = 1,
   disabled = false,
   hasTrack = true,
   onChange,
@@ -25,7 +24,7 @@ export default function ValueSlider({
       value={value}
       minimumValue={minimum}
       maximumValue={maximum}
-      step={step}
+      step={1}
       disabled={disabled}
       tapToSeek
       onValueChange={onChange}

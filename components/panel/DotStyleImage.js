@@ -13,19 +13,19 @@ const SAMPLE = {
 };
 
 /** A decorative still picture of 3×2 lit dots of `dotStyle`. */
-export default function DotStyleImage({ dotStyle, color = COLORS.accent, style }) {
+export default function DotStyleImage({ dotStyle }) {
   // With every dot lit, the spill would show as a rectangle on the tile.
   const appearance = {
     dotStyle,
     colorMode: 'solid',
-    color,
+    color: COLORS.accent,
     bgColor: COLORS.surface,
     hasSpill: false
   };
   const uri = useStillImage(JSON.stringify(appearance), () => renderStillImage(appearance, SAMPLE));
 
   return (
-    <View aria-hidden style={[styles.container, style]}>
+    <View aria-hidden style={styles.container}>
       <StillImage uri={uri} />
     </View>
   );

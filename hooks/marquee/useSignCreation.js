@@ -31,17 +31,12 @@ export default function useSignCreation() {
       );
     }
 
-    /** Saves a sign with `fields` and opens it. `options.source` names the path for analytics. */
-    function addSign(fields, options) {
-      runGated(options, () => {
-        openDraft(signActions.createSign(fields).id);
-        showEditor();
-      });
-    }
-
     function addTemplateSign({ id, isPro, signDefaults }) {
       const feature = isPro ? PRO_FEATURES.proTemplates : PRO_FEATURES.unlimitedSigns;
-      addSign({ ...signDefaults, templateId: id }, { source: 'template', feature });
+      runGated({ source: 'template', feature }, () => {
+        openDraft(signActions.createSign({ ...signDefaults, templateId: id }).id);
+        showEditor();
+      });
     }
 
     function startNewSign() {
@@ -57,6 +52,6 @@ export default function useSignCreation() {
       });
     }
 
-    return { addSign, addTemplateSign, startNewSign, duplicateSign };
+    return { addTemplateSign, startNewSign, duplicateSign };
   }, [exitDraft, runWithFeature, showEditor, stores, t, trackEvent]);
 }

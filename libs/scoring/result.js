@@ -24,7 +24,7 @@ function hasStarted({ number, score, tiebreakPoints }) {
  * Returns the score from the winner's side, or from team A's without a winner:
  * '6-4 6-7(5) [10-8]', '6-4 2-1 (30-15)' during a game, or '98-95' in a timed sport.
  */
-export function formatResultScore(match) {
+function formatResultScore(match) {
   const firstTeam = match.winner ?? 'A';
   if (!isPlayedInSets(match)) return formatPair(getMatchScore(match), firstTeam);
   const isDuringGame = !match.tiebreak && sumPair(getGamePoints(match)) > 0;

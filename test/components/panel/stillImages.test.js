@@ -44,6 +44,17 @@ describe('SignImage', () => {
     ]);
   });
 
+  test('follows a change of colour', async () => {
+    const sign = { lines: ['❤'], dotStyle: 'pixel' };
+    render(<SignImage sign={{ ...sign, color: '#FF0000' }} />);
+    await waitForRendering();
+
+    screen.rerender(<SignImage sign={{ ...sign, color: '#00FF00' }} />);
+    await waitForRendering();
+
+    expect(readColor(0.5, 0.5)).toEqual([0, 1, 0]);
+  });
+
   test('shows a cached picture in its first render', async () => {
     render(<SignImage sign={{ lines: ['CACHED'] }} />);
     await waitForRendering();
@@ -90,12 +101,10 @@ describe('in a scrolling list', () => {
   });
 });
 
-describe('DotStyleImage', () => {
-  test('follows a change of colour', async () => {
-    render(<DotStyleImage dotStyle="pixel" color="#FF0000" />);
-    await waitForRendering();
-    screen.rerender(<DotStyleImage dotStyle="pixel" color="#00FF00" />);
-    await waitForRendering();
-    expect(readColor(0.5, 0.25)).toEqual([0, 1, 0]);
-  });
+test('DotStyleImage draws lit dots in the accent colour', async () => {
+  render(<DotStyleImage dotStyle="pixel" />);
+
+  await waitForRendering();
+
+  expect(readColor(0.5, 0.25)).toEqual([1, 0, 0]);
 });

@@ -1,5 +1,5 @@
 import { shouldChangeEnds } from '../../../../libs/scoring/labels';
-import { formatResultScore } from '../../../../libs/scoring/result';
+import { getResult } from '../../../../libs/scoring/result';
 import { getServe } from '../../../../libs/scoring/scoreboard';
 import { createTestMatch, listServers, playPoints } from '../matchBuilders';
 
@@ -33,7 +33,7 @@ test.each([
   ['badmintonTo15', '21-20', 1, `${'AB'.repeat(20)}A`]
 ])('in %s at %s, team A has won %i sets', (name, expectedScore, expectedSetsWon, points) => {
   const match = playPoints(points, MATCHES[name]);
-  expect([formatResultScore(match), match.scoreA]).toEqual([expectedScore, expectedSetsWon]);
+  expect([getResult(match).score, match.scoreA]).toEqual([expectedScore, expectedSetsWon]);
 });
 
 test.each([
@@ -41,7 +41,7 @@ test.each([
   ['tableTennis', '11-0 11-0 11-0'],
   ['badminton', '21-0 21-0']
 ])('a %s match ends at %s', (name, expectedScore) => {
-  expect(formatResultScore(playPoints('B'.repeat(100), MATCHES[name]))).toBe(expectedScore);
+  expect(getResult(playPoints('B'.repeat(100), MATCHES[name])).score).toBe(expectedScore);
 });
 
 describe('serve', () => {

@@ -1,5 +1,5 @@
 import { shouldChangeEnds } from '../../../../libs/scoring/labels';
-import { formatResultScore } from '../../../../libs/scoring/result';
+import { getResult } from '../../../../libs/scoring/result';
 import { formatPoints, getServe } from '../../../../libs/scoring/scoreboard';
 import {
   createTennisMatch,
@@ -103,7 +103,7 @@ describe('formats', () => {
     ]
   ])('%s', (_, format, points, expectedScore, expectedSetsWon) => {
     const match = playPoints(points, createTennisMatch(format));
-    expect([formatResultScore(match), match.scoreA]).toEqual([expectedScore, expectedSetsWon]);
+    expect([getResult(match).score, match.scoreA]).toEqual([expectedScore, expectedSetsWon]);
   });
 
   test.each([1, 2, 3])('the match ends when a team has won setsToWin = %i sets', (setsToWin) => {
