@@ -28,7 +28,7 @@ export const EFFECTS = {
   }
 };
 
-export const EFFECT_NAMES = Object.keys(EFFECTS);
+export const EFFECT_IDS = Object.keys(EFFECTS);
 
 export const DEFAULT_PRESET = { color: LED_COLORS.white, frequencyHz: 1, sensitivity: 60 };
 

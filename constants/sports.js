@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './time';
 
 export const TEAMS = ['A', 'B'];
-export const TEAM_NAME_MAX_LENGTH = 20;
+export const MAX_TEAM_NAME_LENGTH = 20;
 export const MAX_UNDO_COUNT = 50;
 export const MAX_SCORE = 999;
 

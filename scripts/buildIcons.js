@@ -26,10 +26,10 @@ function drawDot({ x, y, radius, color, isMonochrome }) {
 
 function drawImage({ dotPitch, hasPanel, isMonochrome }) {
   const radius = dotPitch * 0.41;
-  const toPixels = (index) => IMAGE_SIZE / 2 + (index - 2) * dotPitch;
+  const convertToPixels = (index) => IMAGE_SIZE / 2 + (index - 2) * dotPitch;
   const dots = LETTER_ROWS.flatMap((row, rowIndex) =>
     COLUMN_COLORS.map((color, columnIndex) => {
-      const center = { x: toPixels(columnIndex), y: toPixels(rowIndex) };
+      const center = { x: convertToPixels(columnIndex), y: convertToPixels(rowIndex) };
       return row[columnIndex] === '#' ? drawDot({ ...center, radius, color, isMonochrome }) : '';
     })
   );
@@ -42,7 +42,7 @@ function drawImage({ dotPitch, hasPanel, isMonochrome }) {
       <stop offset="0.9" stop-color="#FFFFFF" stop-opacity="0"/>
     </radialGradient>
     <pattern id="panel" patternUnits="userSpaceOnUse" width="${dotPitch}" height="${dotPitch}"
-      x="${toPixels(0.5)}" y="${toPixels(0.5)}">
+      x="${convertToPixels(0.5)}" y="${convertToPixels(0.5)}">
       <rect width="${dotPitch}" height="${dotPitch}" fill="#0E0F13"/>
       <circle cx="${dotPitch / 2}" cy="${dotPitch / 2}" r="${radius}" fill="#1A1C22"/>
     </pattern>

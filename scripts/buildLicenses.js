@@ -1,5 +1,5 @@
 // Metro cannot import text files, so this converts assets/licenses/*.txt to paragraphs.json.
-// Usage: node scripts/buildLicenses.js && npm run format
+// Usage: npm run build:licenses
 const fs = require('node:fs');
 const path = require('node:path');
 

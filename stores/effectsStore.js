@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
-import { EFFECT_NAMES } from '../constants/effects';
+import { EFFECT_IDS } from '../constants/effects';
 import { createDefaultPreset, createPresetSchema } from '../libs/effects/presets';
 import { createStoreHook } from './storeContext';
 
 function mapEffects(createValue) {
-  return Object.fromEntries(EFFECT_NAMES.map((effect) => [effect, createValue(effect)]));
+  return Object.fromEntries(EFFECT_IDS.map((effect) => [effect, createValue(effect)]));
 }
 
 const DEFAULT_STATE = {
@@ -15,7 +15,7 @@ const DEFAULT_STATE = {
 };
 
 const effectsSchema = v.object({
-  selectedEffect: v.picklist(EFFECT_NAMES),
+  selectedEffect: v.picklist(EFFECT_IDS),
   // Optional, so that adding an effect does not make the stored record unreadable.
   presets: v.object(
     mapEffects((effect) => v.optional(createPresetSchema(effect), DEFAULT_STATE.presets[effect]))

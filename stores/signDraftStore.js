@@ -52,9 +52,9 @@ export function createSignDraftStore(signStore) {
       clearTimeout(autosaveTimer);
       set({ hasPendingEdit: false });
 
-      const { createSign, updateSign } = signStore.getState();
+      const { addSign, updateSign } = signStore.getState();
       if (signId) updateSign(signId, textError ? style : { ...style, lines });
-      else if (!textError) set({ signId: createSign({ ...style, lines }).id });
+      else if (!textError) set({ signId: addSign({ ...style, lines }).id });
     }
   }));
 

@@ -9,7 +9,9 @@ import { createStoreHook } from './storeContext';
 const MAX_STORED_DRAFT_LENGTH = 250000;
 
 function sortByNewestEdit(signs) {
-  return [...signs].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  return [...signs].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)
+  );
 }
 
 /** `signs` is ordered by `updatedAt`, newest first. Actions that save a sign return it. */
@@ -32,7 +34,7 @@ export function createSignStore({ repository, createId }) {
       overLimitDraft: draftRecord.storedValue,
 
       /** `fields` needs valid `lines`; every other field has a default. */
-      createSign(fields) {
+      addSign(fields) {
         const createdAt = new Date().toISOString();
         return saveAsNewest({
           ...DEFAULT_SIGN_STYLE,
@@ -62,7 +64,7 @@ export function createSignStore({ repository, createId }) {
       duplicateSign(id, copyName) {
         const sign = findSign(id);
         const name = sign.isNameDerived ? sign.name : truncateSignName(copyName);
-        return get().createSign({ ...sign, name });
+        return get().addSign({ ...sign, name });
       },
 
       deleteSign(id) {

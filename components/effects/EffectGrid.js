@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EFFECT_NAMES } from '../../constants/effects';
+import { EFFECT_IDS } from '../../constants/effects';
 import { SPACING } from '../../constants/theme';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
 import useWindowLayout from '../../hooks/useWindowLayout';
@@ -9,7 +9,7 @@ import Grid from '../common/Grid';
 import EffectTile from './EffectTile';
 
 const COLUMN_COUNT = 3;
-const ROW_COUNT = Math.ceil(EFFECT_NAMES.length / COLUMN_COUNT);
+const ROW_COUNT = Math.ceil(EFFECT_IDS.length / COLUMN_COUNT);
 const MIN_HEIGHT = 244;
 
 /** The effects as tiles that share the free height of the parent. */
@@ -25,7 +25,7 @@ function EffectGrid() {
       {size && (
         <View style={StyleSheet.absoluteFill}>
           <Grid role="radiogroup" aria-label={t('effects.gridLabel')} columnCount={COLUMN_COUNT}>
-            {EFFECT_NAMES.map((effect) => (
+            {EFFECT_IDS.map((effect) => (
               <EffectTile key={effect} effect={effect} height={tileHeight} />
             ))}
           </Grid>

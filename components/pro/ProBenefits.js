@@ -10,7 +10,7 @@ import FeatureTable from './FeatureTable';
 import ProBanner from './ProBanner';
 
 // In a shorter window the table and the offers need all of the height.
-const BANNER_MIN_WINDOW_HEIGHT = 740;
+const MIN_BANNER_WINDOW_HEIGHT = 740;
 
 /** `feature` is the locked feature that the user tapped, if any. */
 export default function ProBenefits({ feature }) {
@@ -22,7 +22,7 @@ export default function ProBenefits({ feature }) {
   return (
     <View style={styles.container}>
       <ScrollBody contentStyle={styles.content}>
-        {height >= BANNER_MIN_WINDOW_HEIGHT && (
+        {height >= MIN_BANNER_WINDOW_HEIGHT && (
           <>
             <ProBanner text={isPro ? t('pro.banner.owned') : t('pro.banner.free')} />
             <AppText variant={isTablet ? 'heading' : 'header'} style={styles.headline}>

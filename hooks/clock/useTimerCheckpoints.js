@@ -14,7 +14,7 @@ export default function useTimerCheckpoints() {
   // Depends on all of `timer`, so that a timeout that fires early is set again.
   useEffect(() => {
     if (timer.countdownEndsAt === null || !isAppActive) return undefined;
-    const timeout = setTimeout(checkpointTimer, getRemainingMs(timer, Date.now()));
-    return () => clearTimeout(timeout);
+    const timeoutId = setTimeout(checkpointTimer, getRemainingMs(timer, Date.now()));
+    return () => clearTimeout(timeoutId);
   }, [checkpointTimer, isAppActive, timer]);
 }

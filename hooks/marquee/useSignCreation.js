@@ -22,7 +22,7 @@ export default function useSignCreation() {
 
     // The draft is saved before the gate counts the signs, and every `action` replaces it, so a
     // new sign that is still unsaved cannot exceed the limit later.
-    function runGated({ source, feature = PRO_FEATURES.unlimitedSigns }, action) {
+    function runGatedAction({ source, feature = PRO_FEATURES.unlimitedSigns }, action) {
       exitDraft(() =>
         runWithFeature(feature, () => {
           action();
@@ -33,21 +33,21 @@ export default function useSignCreation() {
 
     function addTemplateSign({ id, isPro, signDefaults }) {
       const feature = isPro ? PRO_FEATURES.proTemplates : PRO_FEATURES.unlimitedSigns;
-      runGated({ source: 'template', feature }, () => {
-        openDraft(signActions.createSign({ ...signDefaults, templateId: id }).id);
+      runGatedAction({ source: 'template', feature }, () => {
+        openDraft(signActions.addSign({ ...signDefaults, templateId: id }).id);
         showEditor();
       });
     }
 
     function startNewSign() {
-      runGated({ source: 'new' }, () => {
+      runGatedAction({ source: 'new' }, () => {
         openDraft(null);
         showEditor();
       });
     }
 
     function duplicateSign({ id, name }) {
-      runGated({ source: 'duplicate' }, () => {
+      runGatedAction({ source: 'duplicate' }, () => {
         openDraft(signActions.duplicateSign(id, t('marquee.list.copyName', { name })).id);
       });
     }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { EFFECT_NAMES } from '../../constants/effects';
+import { EFFECT_IDS } from '../../constants/effects';
 import { SPORT_IDS } from '../../constants/sports';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { findSignTextError, parseSignText } from '../marquee/signText';
@@ -64,7 +64,7 @@ export function parseLink(url) {
     return sport ? { type: 'openMatch', sport } : createError('unknownSport');
   }
   if (subject === 'effect') {
-    const effect = findId(EFFECT_NAMES, name);
+    const effect = findId(EFFECT_IDS, name);
     return effect ? { type: 'openEffect', effect } : createError('unknownEffect');
   }
   return createError('unknownLink');

@@ -10,7 +10,7 @@ export const NEUTRAL_CHARACTER = '\uFFFC';
 const bidi = createBidi();
 
 /** bidi-js indexes UTF-16 code units, so each cell is represented by exactly one. */
-function toBidiText(cells) {
+function createBidiText(cells) {
   return cells
     .map(({ character }) =>
       character.codePointAt(0) > MAX_CODE_UNIT ? NEUTRAL_CHARACTER : character[0]
@@ -20,7 +20,7 @@ function toBidiText(cells) {
 
 /** Returns 'rtl' when the first of `cells` that has a direction is right-to-left, else 'ltr'. */
 export function detectTextDirection(cells) {
-  const text = toBidiText(cells);
+  const text = createBidiText(cells);
   for (const character of text) {
     const bidiType = bidi.getBidiCharTypeName(character);
     if (bidiType === 'L') return 'ltr';
@@ -31,7 +31,7 @@ export function detectTextDirection(cells) {
 
 /** Returns the `cells` of one line from left to right, with right-to-left brackets mirrored. */
 export function reorderCells(cells, textDirection) {
-  const text = toBidiText(cells);
+  const text = createBidiText(cells);
   if (textDirection === 'ltr' && !RIGHT_TO_LEFT_CHARACTER.test(text)) return cells;
 
   const embedding = bidi.getEmbeddingLevels(text, textDirection);

@@ -31,19 +31,19 @@ function sampleGradient(stops, position) {
   return tinycolor.mix(stops[stopIndex], stops[stopIndex + 1], (scaledPosition - stopIndex) * 100);
 }
 
-function toChannels(color) {
+function getRgbBytes(color) {
   const { r, g, b } = color.toRgb();
   return [r, g, b];
 }
 
 function computeColumnColors({ colorMode, color, gradient }, background, columnCount) {
   if (colorMode !== 'gradient' || !gradient) {
-    return new Array(columnCount).fill(toChannels(ensureContrast(tinycolor(color), background)));
+    return new Array(columnCount).fill(getRgbBytes(ensureContrast(tinycolor(color), background)));
   }
   const stops = GRADIENT_STOPS[gradient].map((stop) => tinycolor(stop));
   return Array.from({ length: columnCount }, (_, column) => {
     const position = column / Math.max(1, columnCount - 1);
-    return toChannels(ensureContrast(sampleGradient(stops, position), background));
+    return getRgbBytes(ensureContrast(sampleGradient(stops, position), background));
   });
 }
 
@@ -55,8 +55,8 @@ export function computePanelColors(sign, columnCount) {
   const background = tinycolor(sign.bgColor);
   const { unlitTint, unlitTintPercent, glow } = background.isDark() ? DARK_PANEL : LIGHT_PANEL;
   return {
-    background: toChannels(background),
-    unlit: toChannels(tinycolor.mix(background, unlitTint, unlitTintPercent)),
+    background: getRgbBytes(background),
+    unlit: getRgbBytes(tinycolor.mix(background, unlitTint, unlitTintPercent)),
     columns: computeColumnColors(sign, background, columnCount),
     glow
   };

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {
   DEFAULT_TEAM_COLORS,
   SPORT_IDS,
-  TEAM_NAME_MAX_LENGTH,
+  MAX_TEAM_NAME_LENGTH,
   TEAMS
 } from '../../constants/sports';
 import { colorSchema } from '../schemas';
@@ -56,12 +56,12 @@ export function getSetupName(t, setup, team) {
 export function findTeamNameError(t, setup, team) {
   const [nameA, nameB] = TEAMS.map((id) => normalizeName(getSetupName(t, setup, id)).toLowerCase());
   const duplicateError = team === 'B' && nameA === nameB ? 'duplicate' : null;
-  return findNameError(getSetupName(t, setup, team), TEAM_NAME_MAX_LENGTH) ?? duplicateError;
+  return findNameError(getSetupName(t, setup, team), MAX_TEAM_NAME_LENGTH) ?? duplicateError;
 }
 
 /** Returns 'tooLong' or null: a player's name is optional. */
 export function findPlayerNameError(name) {
-  const error = findNameError(name, TEAM_NAME_MAX_LENGTH);
+  const error = findNameError(name, MAX_TEAM_NAME_LENGTH);
   return error === 'empty' ? null : error;
 }
 

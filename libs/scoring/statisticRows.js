@@ -31,8 +31,8 @@ const ROWS = [
  * Returns the statistics table as rows of `{ id, A: { text, share }, B: { text, share } }`.
  * `share` is the team's part of the comparison bar, from 0 to 1; both are 0 when there is no data.
  */
-export function getStatisticRows(match, setNumber) {
-  const statistics = computeStatistics(match, setNumber);
+export function getStatisticRows(match, period) {
+  const statistics = computeStatistics(match, period);
   return ROWS.filter(([id]) => id in statistics.A).map(([id, describeValue]) => {
     const valueA = describeValue(statistics.A[id]);
     const valueB = describeValue(statistics.B[id]);

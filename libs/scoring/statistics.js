@@ -1,4 +1,4 @@
-// Everything here is derived from `pointLog`. `setNumber` is the 1-based set or timed period; omit
+// Everything here is derived from `pointLog`. `period` is the 1-based set or timed period; omit
 // it for the whole match.
 import { getSetRules, isPlayedInSets } from './setRules';
 import { addToPair, getOpponent, sumPair } from './teams';
@@ -21,9 +21,9 @@ function listTimedPoints({ sets, pointLog }) {
   return [...pointLog].map((winner, index) => ({ winner, period: periods[index] }));
 }
 
-function listPoints(match, setNumber) {
+function listPoints(match, period) {
   const points = isPlayedInSets(match) ? replayPoints(match) : listTimedPoints(match);
-  return setNumber ? points.filter(({ period }) => period === setNumber) : points;
+  return period ? points.filter((point) => point.period === period) : points;
 }
 
 function isLastPointOfGame(match, { after }) {
@@ -94,8 +94,8 @@ function computeTeamStatistics(match, points, team) {
  * for `servicePoints`, `returnPoints` and, in tennis, `breakPoints` and `serviceGames`. A timed
  * sport has the numbers `scored`, `largestLead` and `longestRun` instead.
  */
-export function computeStatistics(match, setNumber) {
-  const points = listPoints(match, setNumber);
+export function computeStatistics(match, period) {
+  const points = listPoints(match, period);
   return {
     A: computeTeamStatistics(match, points, 'A'),
     B: computeTeamStatistics(match, points, 'B')
@@ -106,8 +106,8 @@ export function computeStatistics(match, setNumber) {
  * Returns `{ leads, maxLead, setStartIndexes }`: team A's points minus team B's after each point,
  * the largest absolute lead, and the index in `leads` at which each later set starts.
  */
-export function computeMomentum(match, setNumber) {
-  const points = listPoints(match, setNumber);
+export function computeMomentum(match, period) {
+  const points = listPoints(match, period);
   const leads = [];
   const setStartIndexes = [];
   let lead = 0;
@@ -125,9 +125,9 @@ export function computeMomentum(match, setNumber) {
  * Returns `{ setNumber, games, server, winner, isBreak, tiebreakPoints }` for each completed
  * tennis game. `games` is the set's score after it. A tiebreak has `tiebreakPoints` and no `server`.
  */
-export function listGames(match, setNumber) {
+export function listGames(match, period) {
   if (match.sport !== 'tennis') return [];
-  return listPoints(match, setNumber)
+  return listPoints(match, period)
     .filter((point) => isLastPointOfGame(match, point))
     .map(({ winner, server, before, after }) => ({
       setNumber: before.period,

@@ -5,7 +5,7 @@ import {
   dragSliderToEnd,
   openEffects,
   startEffect,
-  tapLight
+  tapEffect
 } from '../../test/e2e/support/effects';
 import { expect } from '../../test/e2e/support/fixtures';
 import { test } from './fixtures';
@@ -34,7 +34,7 @@ test('effects tab', async ({ app, page, captureScreen }) => {
   await captureScreen('effects-warning');
 
   await app.answerDialog('Continue');
-  await tapLight(page);
+  await tapEffect(page);
   await captureScreen('effects-paused');
 });
 

@@ -49,7 +49,7 @@ test.each([
       throw new Error('Sink failed');
     }
   ]
-])('completes a purchase when the sink %s', async (_name, track) => {
+])('completes a purchase when the sink %s', async (_description, track) => {
   await launchApp({ ...createFakeServices(), analytics: { track } });
 
   await buyProFromSettings();

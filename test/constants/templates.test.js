@@ -8,13 +8,18 @@ import { createSign } from '../support/signs';
 const TEMPLATES = Object.values(TEMPLATES_BY_CATEGORY).flat();
 const SIGNS = TEMPLATES.map(({ signDefaults }) => createSign(signDefaults));
 
-test.each(['concert', 'sports', 'party', 'store', 'confession', 'holiday'])(
-  'the %s category has nine templates, three of them Pro',
+describe.each(['concert', 'sports', 'party', 'store', 'confession', 'holiday'])(
+  'the %s category',
   (category) => {
     const templates = TEMPLATES.filter((template) => template.category === category);
 
-    expect(templates).toHaveLength(9);
-    expect(templates.filter(({ isPro }) => isPro)).toHaveLength(3);
+    test('has nine templates', () => {
+      expect(templates).toHaveLength(9);
+    });
+
+    test('has three Pro templates', () => {
+      expect(templates.filter(({ isPro }) => isPro)).toHaveLength(3);
+    });
   }
 );
 

@@ -3,11 +3,11 @@ import {
   dragSliderToEnd,
   openEffects,
   startEffect,
-  tapLight
+  tapEffect
 } from './support/effects';
 import { expect, test } from './support/fixtures';
 
-/** A part of the light that no control covers. */
+/** A part of the effect that no control covers. */
 const SAMPLED_AREA = { x: 0, y: 100, width: 390, height: 300 };
 
 async function measureBrightness(page) {
@@ -28,7 +28,7 @@ test('acceptance check 9: microphone denied', async ({ app, page }) => {
   await pollBrightness(page).toBe(183);
 });
 
-test('the end of the colour slider turns a running solid into a torch', async ({ app, page }) => {
+test('the end of the colour slider turns a running solid fully white', async ({ app, page }) => {
   await openEffects(app, page);
   await startEffect(app, 'solid');
   await app.pressButton('Show controls');
@@ -48,7 +48,7 @@ test('the strobe alternates between light and dark', async ({ app, page }) => {
 test('a paused strobe shows a steady, dim frame', async ({ app, page }) => {
   await openEffects(app, page);
   await startEffect(app, 'strobe');
-  await tapLight(page);
+  await tapEffect(page);
 
   await expect(async () => {
     const brightness = await measureBrightness(page);

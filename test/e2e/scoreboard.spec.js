@@ -75,7 +75,7 @@ test('a three-set match survives a reload in its tiebreak', async ({ app, page }
   await expect(app.getText('Home def. Away 6-4 6-7(5) 6-1')).toBeVisible();
 });
 
-test('the tap areas stay in place as labels come and go', async ({ app, page }) => {
+test('the tap areas keep their bounds when the labels change', async ({ app, page }) => {
   await resumeMatch(app, playPoints(`${expandGames('BAAAAA')}AA`));
   const expectedBoxes = await getPadBoxes(app);
 

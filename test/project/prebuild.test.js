@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { EFFECT_NAMES } from '../../constants/effects';
+import { EFFECT_IDS } from '../../constants/effects';
 import { SPORT_IDS } from '../../constants/sports';
 import { parseLink } from '../../libs/links/parseLink';
 
@@ -162,7 +162,7 @@ describe('the App Intents', () => {
 
   test.each([
     ['SportOption', SPORT_IDS],
-    ['EffectOption', EFFECT_NAMES]
+    ['EffectOption', EFFECT_IDS]
   ])('offer every %s', (enumName, expectedIds) => {
     const [cases] = listMatches(readProjectFile(`app-intents/${enumName}.swift`), /case (.*)/g);
 

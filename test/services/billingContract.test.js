@@ -17,7 +17,7 @@ function setUpAdapter() {
 describe.each([
   ['the fake', setUpFake],
   ['the store adapter', setUpAdapter]
-])('%s', (_name, setUpBilling) => {
+])('%s', (_description, setUpBilling) => {
   let billing;
   let controls;
 

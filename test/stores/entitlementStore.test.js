@@ -73,14 +73,14 @@ describe('the newer of two overlapping refreshes', () => {
     settleNewerRefresh = startRefresh(store);
   });
 
-  test('wins when it settles first', async () => {
+  test('is applied when it settles first', async () => {
     await settleNewerRefresh(LIFETIME_ENTITLEMENT);
     await settleOlderRefresh(FREE_REPLY);
 
     expect(store.getState().isPro).toBe(true);
   });
 
-  test('wins when it settles last', async () => {
+  test('is applied when it settles last', async () => {
     await settleOlderRefresh(FREE_REPLY);
     await settleNewerRefresh(LIFETIME_ENTITLEMENT);
 

@@ -88,16 +88,19 @@ describe('invalid text', () => {
     ['empty', ''],
     ['too long', 'A'.repeat(501)],
     ['five lines', FIVE_LINES]
-  ])('a style is saved with the last valid text while the text is %s', async (_label, text) => {
-    const { getDraft, readStoredSigns } = await loadDraft();
+  ])(
+    'a style is saved with the last valid text while the text is %s',
+    async (_description, text) => {
+      const { getDraft, readStoredSigns } = await loadDraft();
 
-    getDraft().setText(text);
-    getDraft().updateStyle({ speed: 9 });
-    jest.runAllTimers();
+      getDraft().setText(text);
+      getDraft().updateStyle({ speed: 9 });
+      jest.runAllTimers();
 
-    expect(readStoredSigns()).toMatchObject([{ lines: ['GO TEAM'], speed: 9 }]);
-    expect(getDraft().text).toBe(text);
-  });
+      expect(readStoredSigns()).toMatchObject([{ lines: ['GO TEAM'], speed: 9 }]);
+      expect(getDraft().text).toBe(text);
+    }
+  );
 });
 
 describe('over-limit text', () => {
@@ -124,7 +127,7 @@ describe('over-limit text', () => {
     ['it is shortened', ({ getDraft }) => getDraft().setText('GOAL')],
     ['it is discarded', ({ getDraft }) => getDraft().revertText()],
     ['its sign is deleted', ({ signActions }) => signActions.deleteSign('sign-1')]
-  ])('is removed from storage when %s', async (_label, applyChange) => {
+  ])('is removed from storage when %s', async (_description, applyChange) => {
     const loadedDraft = await autosaveText(FIVE_LINES);
 
     applyChange(loadedDraft);
@@ -139,7 +142,7 @@ describe('insertion', () => {
     ['appends before the field has had a cursor', null, 'GO TEAM⭐'],
     ['inserts at the cursor', { start: 2, end: 2 }, 'GO⭐ TEAM'],
     ['replaces the selection', { start: 0, end: 2 }, '⭐ TEAM']
-  ])('%s', async (_label, selection, expectedText) => {
+  ])('%s', async (_description, selection, expectedText) => {
     const { getDraft } = await loadDraft();
 
     getDraft().setSelection(selection);

@@ -37,7 +37,7 @@ describe('loading', () => {
 
   test('reads back a created sign unchanged', async () => {
     const { signStore, readStoredSigns } = await loadSignStore();
-    const sign = signStore.getState().createSign({ lines: ['HELLO'] });
+    const sign = signStore.getState().addSign({ lines: ['HELLO'] });
 
     const reloaded = await loadSignStore(readStoredSigns());
 
@@ -68,7 +68,7 @@ describe('order', () => {
 describe('names', () => {
   async function createStoreWithText(lines) {
     const { signStore } = await loadSignStore();
-    signStore.getState().createSign({ lines });
+    signStore.getState().addSign({ lines });
     return signStore;
   }
 

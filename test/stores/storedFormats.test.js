@@ -47,7 +47,7 @@ const WRITES_BY_SUBJECT = {
   pattern: (states) => states.patterns.addPattern(getStoredValue('dotglow:pattern:id-1')),
   pendingPurchase: (states) => states.entitlement.markPurchasePending('yearly'),
   settings: (states) => states.settings.updateSettings({ keepAwake: false }),
-  sign: (states) => states.signs.createSign({ lines: ['NEW'] }),
+  sign: (states) => states.signs.addSign({ lines: ['NEW'] }),
   signDraft: (states) => states.signs.setOverLimitDraft(getStoredValue('dotglow:signDraft:0')),
   timer: (states) => states.timer.resetStopwatch()
 };

@@ -10,7 +10,7 @@ import { useSignStore } from '../../../stores/signStore';
 import PanelFrame from '../../common/PanelFrame';
 import LedPanel from '../../panel/LedPanel';
 
-/** Plays the draft in the Display's shape. Invalid text gives way to the stored or sample text. */
+/** Plays the draft in the Display's shape. Invalid text falls back to the stored or sample text. */
 export default function SignPreview() {
   const { t } = useTranslation();
   const { width, height, isWide } = useWindowLayout();

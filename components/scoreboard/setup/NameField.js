@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TEAM_NAME_MAX_LENGTH } from '../../../constants/sports';
+import { MAX_TEAM_NAME_LENGTH } from '../../../constants/sports';
 import TextField from '../../common/TextField';
 
 /** Bounds a paste. It is far above the name limit, so that a long name gets its message. */
@@ -13,7 +13,7 @@ export default function NameField({ error, ...fieldProps }) {
     error === 'duplicate' ? 'scoreboard.setup.duplicateName' : `common.name.${error}`;
   return (
     <TextField
-      error={error && t(errorKey, { maxLength: TEAM_NAME_MAX_LENGTH })}
+      error={error && t(errorKey, { maxLength: MAX_TEAM_NAME_LENGTH })}
       autoCapitalize="words"
       autoCorrect={false}
       maxLength={MAX_INPUT_LENGTH}

@@ -54,7 +54,7 @@ test.each([
   ['keeps its position while paused', { isPaused: true }, 26],
   ['keeps its position on an unfocused screen', { isFocused: false }, 26],
   ['returns to the start when the text changes', { sign: { lines: ['!'] }, isPaused: true }, 30]
-])('%s', async (_name, nextProps, expectedColumn) => {
+])('%s', async (_description, nextProps, expectedColumn) => {
   render(createPanel());
   await advanceTime(1125);
   screen.rerender(createPanel(nextProps));

@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { EFFECT_NAMES } from '../../../constants/effects';
+import { EFFECT_IDS } from '../../../constants/effects';
 import { createDefaultPreset } from '../../../libs/effects/presets';
 import strings from '../../../locales/en/effects.json';
 
@@ -7,7 +7,7 @@ import strings from '../../../locales/en/effects.json';
 const WARNING_ACCEPTED = {
   effects: {
     selectedEffect: 'solid',
-    presets: Object.fromEntries(EFFECT_NAMES.map((name) => [name, createDefaultPreset(name)])),
+    presets: Object.fromEntries(EFFECT_IDS.map((name) => [name, createDefaultPreset(name)])),
     hasAcceptedWarning: true
   }
 };
@@ -34,8 +34,8 @@ export async function dragSliderToEnd(page, name) {
   await page.mouse.up();
 }
 
-/** Taps near the top of the light, clear of the controls. */
-export function tapLight(page) {
+/** Taps near the top of the effect, clear of the controls. */
+export function tapEffect(page) {
   return page
     .getByRole('button', { name: /^(Show|Hide) controls$/ })
     .click({ position: { x: 200, y: 60 } });

@@ -81,7 +81,7 @@ describe('a Google Play purchase', () => {
     expect(getEntitlement(purchase).expiresAt).toBe(expected);
   });
 
-  test('of lifetime outranks a subscription', () => {
+  test('of lifetime takes precedence over a subscription', () => {
     expect(getEntitlement(createPurchase('weekly'), createPurchase('lifetime'))).toMatchObject({
       productType: 'lifetime',
       expiresAt: null

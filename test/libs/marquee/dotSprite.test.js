@@ -23,7 +23,7 @@ test('leaves the centre of neon open', () => {
   expect(createDotSprite('neon', SIZE).coverage[CENTER_INDEX]).toBe(0);
 });
 
-test('makes a circle hottest at its centre', () => {
+test('makes a circle brightest at its centre', () => {
   const { core } = createDotSprite('circle', SIZE);
   expect(core.indexOf(Math.max(...core))).toBe(CENTER_INDEX);
 });

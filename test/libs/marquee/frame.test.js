@@ -47,7 +47,7 @@ describe('scrolling', () => {
     ['a fractional', 3.9, 3],
     ['a negative', -1, 52],
     ['a very large', 53e9 + 3, 3]
-  ])('accepts %s scrollOffset', (_name, scrollOffset, equivalentOffset) => {
+  ])('accepts %s scrollOffset', (_description, scrollOffset, equivalentOffset) => {
     const layout = layoutSign({ lines: ['GO TEAM'] }, GRID);
     expect(drawFrame(layout, { scrollOffset })).toEqual(
       drawFrame(layout, { scrollOffset: equivalentOffset })

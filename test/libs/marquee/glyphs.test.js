@@ -106,7 +106,7 @@ describe('emoji', () => {
     ['a skin tone', '👍🏽', '👍'],
     ['a joined emoji', '❤️‍🔥', '❤'],
     ['the colour of a heart', '💙', '❤']
-  ])('ignores %s', (_name, text, baseText) => {
+  ])('ignores %s', (_description, text, baseText) => {
     expect(drawText(`${text}A`)).toEqual(drawText(`${baseText}A`));
   });
 });

@@ -25,7 +25,7 @@ test('is four characters wide in a 9:16 box', () => {
 test.each([
   ['accents and descenders', 'Ég', 14],
   ['a 16-row pattern', 'A{Huge}', 18]
-])('adds rows for %s', (_name, text, expected) => {
+])('adds rows for %s', (_description, text, expected) => {
   expect(computePanelGrid({ lines: [text] }, { ...PHONE, patterns: PATTERNS }).rowCount).toBe(
     expected
   );

@@ -28,7 +28,7 @@ describe('layoutPanel', () => {
   test.each([
     ['derives the columns from a fixed row count', { rowCount: 9 }, 43],
     ['uses a fixed grid', { rowCount: 9, columnCount: 20 }, 20]
-  ])('%s', (_name, grid, columnCount) => {
+  ])('%s', (_description, grid, columnCount) => {
     const layout = layoutPanel({ sign: { lines: ['GO'] }, box: { ...box, ...grid } });
     expect(layout).toMatchObject({ rowCount: 9, columnCount });
   });

@@ -45,7 +45,7 @@ describe('needsRedraw', () => {
     ['is false within a step', createPlayback(1.2), createPlayback(1.8), false],
     ['is true for a new step', createPlayback(1.8), createPlayback(2.5), true],
     ['is true when a blend completes', createPlayback(2.1, 0.5), createPlayback(2.4), true]
-  ])('%s', (_name, previous, next, expected) => {
+  ])('%s', (_description, previous, next, expected) => {
     expect(needsRedraw(layout, previous, next)).toBe(expected);
   });
 

@@ -17,7 +17,7 @@ describe('parseSignText', () => {
     ['drops invisible characters', '\uFEFFG\u200BO\u0007', ['GO']],
     ['keeps the joiner of an emoji sequence', '👩\u200D🎤', ['👩\u200D🎤']],
     ['gives one empty line for blank text', ' \n\t', ['']]
-  ])('%s', (_name, text, expected) => {
+  ])('%s', (_description, text, expected) => {
     expect(parseSignText(text)).toEqual(expected);
   });
 });
@@ -35,7 +35,7 @@ describe('findSignTextError', () => {
     ['rejects 501 characters', ['A'.repeat(500), 'B'], 'tooLong'],
     ['accepts 4 lines', ['A', 'B', 'C', 'D'], null],
     ['rejects 5 lines', ['A', 'B', 'C', 'D', 'E'], 'tooManyLines']
-  ])('%s', (_name, lines, expected) => {
+  ])('%s', (_description, lines, expected) => {
     expect(findSignTextError(lines)).toBe(expected);
   });
 });

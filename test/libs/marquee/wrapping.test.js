@@ -16,6 +16,6 @@ test.each([
   ['drops every space at a break', 'GO    TEAM', 23, ['GO', 'TEAM']],
   ['breaks an overlong word between characters', 'BIRTHDAY', 20, ['BIR', 'THD', 'AY']],
   ['keeps punctuation with the Han character before it', '生日快乐！', 31, ['生日快', '乐！']]
-])('%s', (_name, text, columnCount, expected) => {
+])('%s', (_description, text, columnCount, expected) => {
   expect(wrapText(text, columnCount)).toEqual(expected);
 });

@@ -38,7 +38,7 @@ describe('getLabels', () => {
       [{ type: 'tiebreak' }, { type: 'setPoint', team: 'B', count: 4 }]
     ],
     ['a finished match', WHOLE_MATCH, []]
-  ])('labels %s', (_, points, expected) => {
+  ])('labels %s', (_description, points, expected) => {
     expect(getLabels(playPoints(points))).toEqual(expected);
   });
 
@@ -76,7 +76,7 @@ describe('getLabels', () => {
         { type: 'gamePoint', team: 'A', count: 1 }
       ]
     ]
-  ])('labels %s at %s', (sport, _, points, expected) => {
+  ])('labels %s at %s', (sport, _description, points, expected) => {
     expect(getLabels(playPoints(points, createTestMatch(sport)))).toEqual(expected);
   });
 });
@@ -88,7 +88,7 @@ describe('getLastDecision', () => {
     ['a game', 'BBBB', { type: 'game', team: 'B' }],
     ['a set', SET_TO_A, { type: 'set', team: 'A' }],
     ['the match', WHOLE_MATCH, { type: 'match', team: 'A' }]
-  ])('describes %s', (_, points, expected) => {
+  ])('describes %s', (_description, points, expected) => {
     expect(getLastDecision(playPoints(points))).toEqual(expected);
   });
 

@@ -61,7 +61,7 @@ describe('applyAction', () => {
     ['an action of another sport', 'foul', { team: 'A' }],
     ['a point for an unknown team', 'score', { team: 'C' }],
     ['a point with a value that the sport lacks', 'score', { team: 'A', value: 3 }]
-  ])('ignores %s', (_, type, fields) => {
+  ])('ignores %s', (_description, type, fields) => {
     const match = createTestMatch();
     expect(applyAt(match, 0, type, fields)).toBe(match);
   });
@@ -84,7 +84,7 @@ describe('undoAction', () => {
     ['a set', SET_TO_A],
     ['a tiebreak', SIX_ALL + 'A'.repeat(7)],
     ['the end of the match', WHOLE_MATCH]
-  ])('restores everything across %s', (_, points) => {
+  ])('restores everything across %s', (_description, points) => {
     const { history, ...expected } = playPoints(points.slice(0, -1));
     expect(undoAction(playPoints(points))).toMatchObject(expected);
   });

@@ -84,6 +84,6 @@ test.each([
     'soccer',
     { history: [{ type: 'nextPeriod', team: null, value: 1, at: '2026-06-01T10:00:00.000Z' }] }
   ]
-])('rejects %s', (_, sport, fields) => {
+])('rejects %s', (_description, sport, fields) => {
   expect(v.is(matchSchema, { ...createTestMatch(sport), ...fields })).toBe(false);
 });

@@ -15,7 +15,7 @@ test('counts an emoji as one character of a name', () => {
 test.each([
   ['rejects an over-long player name in doubles', true, false],
   ['ignores an over-long player name in singles', false, true]
-])('%s', (_title, isDoubles, expected) => {
+])('%s', (_description, isDoubles, expected) => {
   expect(isSetupValid(t, createSetup({ players: ['x'.repeat(21), ''] }, { isDoubles }))).toBe(
     expected
   );

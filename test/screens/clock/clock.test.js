@@ -76,7 +76,7 @@ describe('the stopwatch', () => {
     expect(getReading()).toBe('01:10.00');
   });
 
-  test('keeps running while the app is closed, and then shows hours', async () => {
+  test('keeps running while the app is closed', async () => {
     const services = await launchOnSegment('Stopwatch');
     await pressButton('Start');
 

@@ -88,10 +88,15 @@ test('the full-screen view, which has no keypad, does not offer Clear', async ()
 describe('the end', () => {
   beforeEach(() => pressButtons('2', 'Start'));
 
-  test('shows "Time’s up" once, with a haptic', async () => {
+  test('shows "Time’s up" once', async () => {
     await advanceTime(2000);
 
     expect(screen.getAllByText(/Time’s up/)).toHaveLength(1);
+  });
+
+  test('plays one haptic', async () => {
+    await advanceTime(2000);
+
     expect(services.haptics.playWarning).toHaveBeenCalledTimes(1);
   });
 
@@ -187,10 +192,15 @@ describe('with notifications denied', () => {
     return pressButton('Start');
   });
 
-  test('the countdown runs and says that no alert will come', async () => {
+  test('the countdown runs', async () => {
     await advanceTime(1000);
 
     expect(getReading()).toBe('04:59');
+  });
+
+  test('a notice says that no alert will come', async () => {
+    await advanceTime(1000);
+
     expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
   });
 
@@ -200,6 +210,13 @@ describe('with notifications denied', () => {
     await suspendApp(10000);
 
     expect(getScheduledTime()).toBe('12:05:00');
+  });
+
+  test('allowing them in the system settings removes the notice', async () => {
+    notifications.isAllowed = true;
+
+    await suspendApp(10000);
+
     expect(screen.queryByText(DENIED_MESSAGE)).toBeNull();
   });
 });

@@ -17,11 +17,11 @@ export async function startEffect(effect) {
   await pressButton(strings.start[effect]);
 }
 
-export function tapLight() {
+export function tapEffect() {
   return pressButton(/^(Show|Hide) controls$/);
 }
 
 /** Returns the label of the full-screen effect, or null when there is none. */
-export function getLightLabel() {
+export function getEffectLabel() {
   return screen.queryByRole('img', { name: / effect/ })?.props['aria-label'] ?? null;
 }

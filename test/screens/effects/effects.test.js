@@ -10,7 +10,7 @@ import {
   suspendApp
 } from '../../support/app';
 import { WINDOW_SIZES } from '../../support/device';
-import { getLightLabel, openEffects, startEffect, tapLight } from './effectDriver';
+import { getEffectLabel, openEffects, startEffect, tapEffect } from './effectDriver';
 
 const STEP_INDEX_3_HZ = 13;
 const STEP_INDEX_20_HZ = 23;
@@ -81,7 +81,7 @@ describe('the photosensitivity warning', () => {
       dialogs.requestConfirmation.mockResolvedValue(false);
       await startEffect(effect);
 
-      expect(getLightLabel()).toBeNull();
+      expect(getEffectLabel()).toBeNull();
       expect(microphone.requestPermission).not.toHaveBeenCalled();
     }
   );
@@ -151,7 +151,7 @@ describe('a saved frequency above 3 Hz', () => {
     expectSliderText('Frequency', '3 Hz');
   });
 
-  test('is one press away', async () => {
+  test('is applied by "Speed up"', async () => {
     await pressButton('Speed up to 20 Hz');
 
     expectSliderText('Frequency', '20 Hz');
@@ -181,43 +181,50 @@ describe('a saved frequency above 3 Hz', () => {
 describe('pausing', () => {
   beforeEach(() => openEffects());
 
-  test('a tap pauses a flashing effect and keeps the controls on screen', async () => {
+  test('a tap pauses a flashing effect', async () => {
     await startEffect('strobe');
-    await tapLight();
+    await tapEffect();
     await advanceTime(10000);
 
-    expect(getLightLabel()).toBe('Strobe effect, paused');
+    expect(getEffectLabel()).toBe('Strobe effect, paused');
+  });
+
+  test('the controls stay on screen while an effect is paused', async () => {
+    await startEffect('strobe');
+    await tapEffect();
+    await advanceTime(10000);
+
     expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
   });
 
   test('a second tap does not restart the flashing', async () => {
     await startEffect('strobe');
-    await tapLight();
-    await tapLight();
+    await tapEffect();
+    await tapEffect();
 
-    expect(getLightLabel()).toBe('Strobe effect, paused');
+    expect(getEffectLabel()).toBe('Strobe effect, paused');
   });
 
   test('Resume plays the effect again', async () => {
     await startEffect('police');
-    await tapLight();
+    await tapEffect();
     await pressButton('Resume');
 
-    expect(getLightLabel()).toBe('Police effect');
+    expect(getEffectLabel()).toBe('Police effect');
   });
 
   test('a tap does not pause an effect that does not flash', async () => {
     await startEffect('candle');
-    await tapLight();
+    await tapEffect();
 
-    expect(getLightLabel()).toBe('Candle effect');
+    expect(getEffectLabel()).toBe('Candle effect');
   });
 
   test('a flashing effect returns from the background paused', async () => {
     await startEffect('party');
     await suspendApp(60000);
 
-    expect(getLightLabel()).toBe('Party effect, paused');
+    expect(getEffectLabel()).toBe('Party effect, paused');
   });
 });
 

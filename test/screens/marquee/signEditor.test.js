@@ -92,7 +92,7 @@ describe('drawings', () => {
     return services;
   }
 
-  async function renameDrawing() {
+  async function renamePattern() {
     await pressButton('More for Crown');
     await pressButton('Rename');
     await enterText('Name', 'Tiara');
@@ -114,7 +114,7 @@ describe('drawings', () => {
   test('a renamed token shows in the editor and survives the next autosave', async () => {
     const services = await openLibraryWithText('GO {Crown}');
 
-    await renameDrawing();
+    await renamePattern();
     await selectOption('Star');
     await advanceTime(1000);
 
@@ -125,7 +125,7 @@ describe('drawings', () => {
   test('a token is also renamed in text over a limit', async () => {
     await openLibraryWithText(`{Crown}${FIVE_LINES}`);
 
-    await renameDrawing();
+    await renamePattern();
 
     expect(getMessageField()).toHaveDisplayValue(`{Tiara}${FIVE_LINES}`);
   });
@@ -144,7 +144,7 @@ describe('saving', () => {
   test.each([
     ['going back', () => pressButton('Back')],
     ['going to the background', sendAppToBackground]
-  ])('%s within the autosave delay saves the edit', async (_label, leaveEditor) => {
+  ])('%s within the autosave delay saves the edit', async (_description, leaveEditor) => {
     const services = await editSignText('GOAL');
 
     await leaveEditor();
@@ -187,7 +187,7 @@ test.each([
     'This character can’t be drawn in dots, so it shows as a gap: 🦑'
   ],
   ['cleared text', '', 'This sign keeps its last message until you type a new one.']
-])('the editor reports %s', async (_label, text, expectedMessage) => {
+])('the editor reports %s', async (_description, text, expectedMessage) => {
   await editSignText(text);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -247,7 +247,7 @@ describe('text over a limit', () => {
     expect(getMessageField()).toHaveDisplayValue(FIVE_LINES);
   });
 
-  test('gives way to the last valid text when the user discards it', async () => {
+  test('reverts to the last valid text when the user discards it', async () => {
     await editSignText(FIVE_LINES);
 
     await pressButton('Back');

@@ -32,10 +32,15 @@ test('only the first screen of 1,000 signs is rendered at launch', async () => {
   expect(screen.getAllByLabelText(/^Play Sign/)).toHaveLength(6);
 });
 
-test('a corrupt sign is reported, and the others are listed', async () => {
+test('a corrupt sign is reported', async () => {
   await launchWithSigns([createSign(), { id: 'corrupt' }]);
 
   expect(screen.getByText(/One saved item couldn’t be opened/)).toBeOnTheScreen();
+});
+
+test('a corrupt sign does not hide the others', async () => {
+  await launchWithSigns([createSign(), { id: 'corrupt' }]);
+
   expect(screen.getByText('Go team')).toBeOnTheScreen();
 });
 
@@ -131,7 +136,7 @@ describe('the free limit', () => {
     ['a new sign', ['New sign']],
     ['a duplicate', ['More for Sign 1', 'Duplicate']],
     ['a free template', ['Templates', 'Encore']]
-  ])('%s beyond three opens the Pro screen', async (_label, buttonNames) => {
+  ])('%s beyond three opens the Pro screen', async (_description, buttonNames) => {
     const services = await launchWithSigns(createSigns(3));
 
     await pressButtons(...buttonNames);

@@ -56,12 +56,19 @@ test('undoing every stroke of a new drawing saves nothing', async () => {
   expect(readStoredTopRows()).toEqual([]);
 });
 
-test('clearing the grid keeps the last saved drawing', async () => {
+test('clearing the grid turns every dot off', async () => {
   await drawStroke([0, 0], [3, 0]);
 
   await pressButton('Clear');
 
   expect(screen.getByLabelText('Grid of 9 by 7, 0 dots lit')).toBeOnTheScreen();
+});
+
+test('clearing the grid keeps the last saved drawing', async () => {
+  await drawStroke([0, 0], [3, 0]);
+
+  await pressButton('Clear');
+
   expect(readStoredTopRows()).toEqual(['####.....']);
 });
 

@@ -89,14 +89,17 @@ describe('after a saved drawing is cleared and drawn over', () => {
   test.each([
     ['Keep both', false, ['#####', '#.#.#']],
     ['Replace', true, ['#####']]
-  ])('leaving with "%s" stores the chosen drawings', async (_label, isConfirmed, expectedRows) => {
-    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+  ])(
+    'leaving with "%s" stores the chosen drawings',
+    async (_description, isConfirmed, expectedRows) => {
+      services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
-    await pressButton('Back');
+      await pressButton('Back');
 
-    const patterns = readStoredValues(services.storage, 'pattern');
-    expect(patterns.map((pattern) => formatGrid(pattern)[1])).toEqual(expectedRows);
-  });
+      const patterns = readStoredValues(services.storage, 'pattern');
+      expect(patterns.map((pattern) => formatGrid(pattern)[1])).toEqual(expectedRows);
+    }
+  );
 
   test('inserting it continues once the user has answered', async () => {
     await pressButton('Insert in sign');

@@ -51,14 +51,17 @@ describe('an offline subscription whose grace period ends in a minute', () => {
 test.each([
   ['reachable', true, '2027-01-09T12:00:00.000Z'],
   ['unreachable', false, '2027-01-01T00:00:00.000Z']
-])('sets lastCheckedAt at launch according to a %s store', async (_name, isReachable, expected) => {
-  const services = createProServices();
-  services.billing.setReachable(isReachable);
+])(
+  'sets lastCheckedAt at launch according to a %s store',
+  async (_description, isReachable, expected) => {
+    const services = createProServices();
+    services.billing.setReachable(isReachable);
 
-  await launchApp(services);
+    await launchApp(services);
 
-  expect(readStoredValues(services.storage, 'entitlement')[0].lastCheckedAt).toBe(expected);
-});
+    expect(readStoredValues(services.storage, 'entitlement')[0].lastCheckedAt).toBe(expected);
+  }
+);
 
 test('unlocks Pro for a purchase that completed while the app was closed', async () => {
   const services = await launchApp();

@@ -128,12 +128,19 @@ describe('a purchase', () => {
     ['error', /The store turned this down/],
     ['pending', /Your purchase needs approval/],
     ['suspended', /Your subscription is paused/]
-  ])('explains the result "%s" and keeps the free tier', async (result, expectedMessage) => {
+  ])('explains the result "%s"', async (result, expectedMessage) => {
     const { billing } = await openProScreen();
     billing.setNextResult(result);
 
     await buyPro();
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  test.each(['error', 'pending', 'suspended'])('keeps the free tier after "%s"', async (result) => {
+    const { billing } = await openProScreen();
+    billing.setNextResult(result);
+
+    await buyPro();
     await pressButton('Close');
 
     expect(screen.getByText(FREE_STATUS)).toBeOnTheScreen();
@@ -193,10 +200,15 @@ describe('a purchase that takes 20 s', () => {
     await advanceTime(15000);
   }
 
-  test('shows "Try again" after 15 s and keeps the offers', async () => {
+  test('shows "Try again" after 15 s', async () => {
     await advanceToTimeout('success');
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  test('keeps the selected offer after the timeout', async () => {
+    await advanceToTimeout('success');
+
     expect(screen.getByRole('radio', { name: 'Yearly, $9.99 a year' })).toBeChecked();
   });
 

@@ -95,7 +95,7 @@ describe('scoring', () => {
   test.each([
     ['resets the score when confirmed', true, 'Home: 0'],
     ['keeps the score when a reset is cancelled', false, 'Home: 30']
-  ])('%s', async (_title, isConfirmed, expectedScore) => {
+  ])('%s', async (_description, isConfirmed, expectedScore) => {
     const { dialogs } = await resumeMatch(playPoints('AA'));
     dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
@@ -107,12 +107,19 @@ describe('scoring', () => {
 });
 
 describe('on court', () => {
-  test('announces a game in LED dots, beside the prompt to change ends', async () => {
+  test('announces a game in LED dots', async () => {
     await resumeMatch(playPoints('AAA'));
 
     await tapPoints('A');
 
     expect(screen.getByLabelText('GAME HOME')).toBeOnTheScreen();
+  });
+
+  test('prompts to change ends after the first game', async () => {
+    await resumeMatch(playPoints('AAA'));
+
+    await tapPoints('A');
+
     expect(screen.getByText('Change ends · Away to serve')).toBeOnTheScreen();
   });
 

@@ -61,7 +61,7 @@ describe('serve', () => {
     ['alternates in', 'volleyball', 25, 'BA'],
     ['alternates in', 'tableTennis', 11, 'BA'],
     ['goes to the last winner in', 'badminton', 21, 'AB']
-  ])('of a new set %s %s', (_, name, pointCount, expected) => {
+  ])('of a new set %s %s', (_description, name, pointCount, expected) => {
     const getServer = (winners) =>
       playPoints(expandSets(winners, pointCount), MATCHES[name]).serving;
     expect(getServer('A') + getServer('AB')).toBe(expected);
@@ -87,6 +87,6 @@ test.each([
   ['tableTennis', 'at 0-5 in game 5', true, `${expandSets('ABAB', 11)}BBBBB`],
   ['badminton', 'at 11-0 in game 3', true, expandSets('AB', 21) + 'A'.repeat(11)],
   ['badmintonTo15', 'at 8-0 in game 3', true, expandSets('AB', 15) + 'A'.repeat(8)]
-])('change of ends in %s %s is %s', (name, _, expected, points) => {
+])('change of ends in %s %s is %s', (name, _description, expected, points) => {
   expect(shouldChangeEnds(playPoints(points, MATCHES[name]))).toBe(expected);
 });

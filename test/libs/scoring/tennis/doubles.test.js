@@ -63,7 +63,7 @@ describe('changing the order', () => {
     ['at the start of a tiebreak', [], SIX_ALL],
     ['at the start of a match tiebreak', ['A', 'B'], ONE_SET_ALL],
     ['after point 1 of a match tiebreak', ['B'], `${ONE_SET_ALL}A`]
-  ])('%s is open to %j', (_, expectedTeams, points) => {
+  ])('%s is open to %j', (_description, expectedTeams, points) => {
     const match = playPoints(points, DOUBLES);
     expect(['A', 'B'].filter((team) => canChangeServeOrder(match, team))).toEqual(expectedTeams);
   });

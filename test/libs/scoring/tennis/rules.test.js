@@ -101,7 +101,7 @@ describe('formats', () => {
       '[10-0]',
       1
     ]
-  ])('%s', (_, format, points, expectedScore, expectedSetsWon) => {
+  ])('%s', (_description, format, points, expectedScore, expectedSetsWon) => {
     const match = playPoints(points, createTennisMatch(format));
     expect([getResult(match).score, match.scoreA]).toEqual([expectedScore, expectedSetsWon]);
   });
@@ -140,7 +140,7 @@ describe('serve', () => {
   test.each([
     ['6-3', expandGames('ABABABAAA'), 'B'],
     ['7-5', FIVE_ALL + expandGames('AA'), 'A']
-  ])('keeps alternating after a %s set', (_, points, expectedServer) => {
+  ])('keeps alternating after a %s set', (_description, points, expectedServer) => {
     expect(playPoints(points).serving).toBe(expectedServer);
   });
 
@@ -183,6 +183,6 @@ test.each([
   ['after 12 tiebreak points', true, SIX_ALL + 'AB'.repeat(6)],
   ['after a 7-6 set', true, SIX_ALL + 'A'.repeat(7)],
   ['after the match', false, `${SET_TO_A}BBBB${SET_TO_A}`]
-])('change of ends %s is %s', (_, expected, points) => {
+])('change of ends %s is %s', (_description, expected, points) => {
   expect(shouldChangeEnds(playPoints(points))).toBe(expected);
 });

@@ -31,7 +31,7 @@ test.each([
   ['plus at 999', playPoints('A'.repeat(999), GENERAL), 'score', 1],
   ['a goal worth 2', createTestMatch('soccer'), 'score', 2],
   ['a foul in soccer', createTestMatch('soccer'), 'foul', 1]
-])('%s is ignored', (_, match, type, value) => {
+])('%s is ignored', (_description, match, type, value) => {
   expect(applyAt(match, 0, type, { team: 'A', value })).toBe(match);
 });
 

@@ -27,7 +27,7 @@ describe('basketball', () => {
     ['tied after the fourth quarter', ['overtime', 'draw'], tiedAtFinalBuzzer],
     ['tied after overtime', ['overtime', 'draw'], runToBuzzer(overtime)],
     ['decided after the fourth quarter', ['finish'], runToBuzzer(playPoints('A', FOURTH_QUARTER))]
-  ])('%s offers %j', (_, expected, match) => {
+  ])('%s offers %j', (_description, expected, match) => {
     expect(listOptionIds(match)).toEqual(expected);
   });
 
