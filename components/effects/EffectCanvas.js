@@ -1,9 +1,9 @@
 import { Canvas, Fill, Shader } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
-import { getRuntimeEffect } from '../../hooks/effects/effectShader';
 import { getColorChannels } from '../../libs/effects/colorScale';
 import { STILL_FRAMES } from '../../libs/effects/frames';
+import { getRuntimeEffect } from './effectShader';
 
 const PAUSED_GAIN = 0.25;
 

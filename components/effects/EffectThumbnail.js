@@ -1,9 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
-import { renderThumbnail } from '../../hooks/effects/effectShader';
 import useStillImage from '../../hooks/panel/useStillImage';
 import useMeasuredSize from '../../hooks/useMeasuredSize';
+import { STILL_FRAMES } from '../../libs/effects/frames';
+import { renderDataUri } from '../panel/dataUri';
 import StillImage from '../panel/StillImage';
+import { drawEffectFrame } from './effectShader';
+
+/** Returns the still frame of a preset as a data URI, for a view of `size` in points. */
+function renderThumbnail({ effect, color }, size) {
+  return renderDataUri(size, (canvas, pixelSize) =>
+    drawEffectFrame(canvas, { effect, color, frame: STILL_FRAMES[effect], ...pixelSize })
+  );
+}
 
 /** A decorative still picture of `preset` that takes the free space of its parent. */
 export default function EffectThumbnail({ preset, style }) {

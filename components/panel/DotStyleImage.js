@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
-import { renderStillImage } from '../../hooks/panel/stillImage';
 import useStillImage from '../../hooks/panel/useStillImage';
+import { renderPanelImage } from './panelImage';
 import StillImage from './StillImage';
 
 const SAMPLE = {
@@ -22,7 +22,7 @@ export default function DotStyleImage({ dotStyle }) {
     bgColor: COLORS.surface,
     hasSpill: false
   };
-  const uri = useStillImage(JSON.stringify(appearance), () => renderStillImage(appearance, SAMPLE));
+  const uri = useStillImage(JSON.stringify(appearance), () => renderPanelImage(appearance, SAMPLE));
 
   return (
     <View aria-hidden style={styles.container}>

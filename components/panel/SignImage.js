@@ -1,11 +1,11 @@
 import { DEFAULT_SIGN_STYLE } from '../../constants/sign';
-import { renderStillImage } from '../../hooks/panel/stillImage';
-import useMeasuredSize from '../../hooks/useMeasuredSize';
 import useStillImage from '../../hooks/panel/useStillImage';
+import useMeasuredSize from '../../hooks/useMeasuredSize';
 import { computeFrame } from '../../libs/marquee/frame';
 import { serializePanelSpec } from '../../libs/marquee/panelSpec';
 import { layoutThumbnail } from '../../libs/marquee/thumbnail';
 import PanelContainer from './PanelContainer';
+import { renderPanelImage } from './panelImage';
 import StillImage from './StillImage';
 
 /** A cached still picture of `sign` that fills the box given by `style`. */
@@ -20,7 +20,7 @@ export default function SignImage({ sign, patterns, style }) {
     const layout = layoutThumbnail(JSON.parse(specJson));
     const frame = computeFrame(layout, { scrollOffset: 0, elapsedMs: 0 });
     const { columnCount, rowCount } = layout;
-    return renderStillImage(appearance, { frame, columnCount, rowCount, ...size });
+    return renderPanelImage(appearance, { frame, columnCount, rowCount, ...size });
   });
 
   return (

@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { postponeFrameTasks } from './frameQueue';
+import { postponeFrameTasks } from '../../libs/frameQueue';
 
 /** In points per millisecond: about ten sign cards a second, too fast to read. */
 const FAST_SCROLL_SPEED = 1.5;

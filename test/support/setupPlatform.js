@@ -19,7 +19,7 @@ jest.mock('../../hooks/useMeasuredSize', () => {
 });
 
 // Without a GPU, each still picture takes over 100 ms to render.
-jest.mock('../../hooks/panel/dataUri', () => ({ renderDataUri: () => 'data:image/jpeg,' }));
+jest.mock('../../components/panel/dataUri', () => ({ renderDataUri: () => 'data:image/jpeg,' }));
 
 i18n.options.saveMissing = true;
 i18n.on('missingKey', (_languages, _namespace, key) => console.error(`Missing string: ${key}`));

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_SIGN_STYLE } from '../../../constants/sign';
 import { COLORS, LED_COLORS, SPACING } from '../../../constants/theme';
-import { renderStillImage } from '../../../hooks/panel/stillImage';
 import useStillImage from '../../../hooks/panel/useStillImage';
 import { composeSymbolRow } from '../../../libs/signs/symbolRow';
 import Grid from '../../common/Grid';
 import ScalePressable from '../../common/ScalePressable';
+import { renderPanelImage } from '../../panel/panelImage';
 import StillImage from '../../panel/StillImage';
 
 const APPEARANCE = { ...DEFAULT_SIGN_STYLE, color: LED_COLORS.yellow };
@@ -15,7 +15,7 @@ const RENDERED_TILE_SIZE = 52;
 /** A row of symbol buttons. Each shows its part of one picture, so a sheet of them fills quickly. */
 export default function SymbolRow({ characters, columnCount, onSelect }) {
   const uri = useStillImage(characters.join(''), () =>
-    renderStillImage(APPEARANCE, {
+    renderPanelImage(APPEARANCE, {
       ...composeSymbolRow(characters),
       width: characters.length * RENDERED_TILE_SIZE,
       height: RENDERED_TILE_SIZE

@@ -6,7 +6,7 @@ import SignImage from '../../../components/panel/SignImage';
 import useFastScrollHandler from '../../../hooks/panel/useFastScrollHandler';
 import { advanceTime } from '../../support/app';
 
-jest.unmock('../../../hooks/panel/dataUri');
+jest.unmock('../../../components/panel/dataUri');
 
 function getImageUri() {
   return screen.UNSAFE_queryByType(Image)?.props.source.uri;

@@ -1,5 +1,5 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { drawEffectFrame } from '../../../hooks/effects/effectShader';
+import { drawEffectFrame } from '../../../components/effects/effectShader';
 import { FRAME_FUNCTIONS } from '../../../libs/effects/frames';
 import { advancePlayback, INITIAL_PLAYBACK } from '../../../libs/effects/playback';
 import { createDefaultPreset, limitToSafeFrequency } from '../../../libs/effects/presets';

@@ -1,8 +1,6 @@
 import { processUniforms, Skia } from '@shopify/react-native-skia';
 import { getColorChannels } from '../../libs/effects/colorScale';
-import { STILL_FRAMES } from '../../libs/effects/frames';
 import { getShaderSource } from '../../libs/effects/shaders';
-import { renderDataUri } from '../panel/dataUri';
 
 const runtimeEffects = {};
 
@@ -22,11 +20,4 @@ export function drawEffectFrame(canvas, { effect, color, frame, width, height })
   canvas.drawRect({ x: 0, y: 0, width, height }, paint);
   paint.dispose();
   shader.dispose();
-}
-
-/** Returns the still frame of a preset as a data URI, for a view of `size` in points. */
-export function renderThumbnail({ effect, color }, size) {
-  return renderDataUri(size, (canvas, pixelSize) =>
-    drawEffectFrame(canvas, { effect, color, frame: STILL_FRAMES[effect], ...pixelSize })
-  );
 }
