@@ -112,9 +112,9 @@ export function computeMomentum(match, period) {
   const setStartIndexes = [];
   let lead = 0;
   let maxLead = 0;
-  points.forEach(({ winner, period }, index) => {
-    if (index > 0 && period !== points[index - 1].period) setStartIndexes.push(index);
-    lead += winner === 'A' ? 1 : -1;
+  points.forEach((point, index) => {
+    if (index > 0 && point.period !== points[index - 1].period) setStartIndexes.push(index);
+    lead += point.winner === 'A' ? 1 : -1;
     maxLead = Math.max(maxLead, Math.abs(lead));
     leads.push(lead);
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from './support/fixtures';
 
 const ACTION_COUNT = 2000;
