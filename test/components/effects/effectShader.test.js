@@ -13,9 +13,11 @@ const BEAT_INTERVAL_FRAMES = 9;
 /** WCAG 2.3.1's threshold for luminance. Applying it to each channel also counts red flashes. */
 const MIN_TRANSITION = 0.1;
 
-const canvas = Skia.Surface.Make(SIZE.width, SIZE.height).getCanvas();
+// A canvas does not retain its surface, which CanvasKit frees when it is garbage-collected.
+const surface = Skia.Surface.Make(SIZE.width, SIZE.height);
 
 function renderPixels(preset, playback) {
+  const canvas = surface.getCanvas();
   drawEffectFrame(canvas, { ...preset, ...SIZE, frame: FRAME_FUNCTIONS[preset.effect](playback) });
   return canvas.readPixels(0, 0, PIXEL_FORMAT);
 }
