@@ -6,7 +6,7 @@ import PanelContainer from './PanelContainer';
 
 /**
  * Plays `sign` on a dot grid that fills the box given by `style`. `sign` needs only `lines`. The
- * grid follows the sign's text size, unless `rowCount`, or `rowCount` and `columnCount`, fix it.
+ * grid follows the sign's text size, unless `rowCount` and `columnCount` fix it.
  */
 export default function LedPanel({
   sign,

@@ -6,7 +6,7 @@ import { hasPatternToken } from './patternTokens';
 
 /**
  * Returns the spec as JSON, which serves as a cache key. `box` is `{ width, height }` with an
- * optional fixed `rowCount`, or `rowCount` and `columnCount`.
+ * optional fixed `rowCount` and `columnCount`.
  */
 export function serializePanelSpec({ sign, patterns = [], box }) {
   const { lines, direction, blink, textSize, mirror, holdStill } = {
@@ -22,8 +22,7 @@ export function serializePanelSpec({ sign, patterns = [], box }) {
 }
 
 function resolveGrid({ sign, patterns, box: { width, height, columnCount, rowCount } }) {
-  if (!rowCount) return computePanelGrid(sign, { width, height, patterns });
-  return { rowCount, columnCount: columnCount ?? Math.ceil((rowCount * width) / height) };
+  return rowCount ? { columnCount, rowCount } : computePanelGrid(sign, { width, height, patterns });
 }
 
 export function layoutPanel(spec) {

@@ -25,11 +25,11 @@ describe('serializePanelSpec', () => {
 });
 
 describe('layoutPanel', () => {
-  test.each([
-    ['derives the columns from a fixed row count', { rowCount: 9 }, 43],
-    ['uses a fixed grid', { rowCount: 9, columnCount: 20 }, 20]
-  ])('%s', (_description, grid, columnCount) => {
-    const layout = layoutPanel({ sign: { lines: ['GO'] }, box: { ...box, ...grid } });
-    expect(layout).toMatchObject({ rowCount: 9, columnCount });
+  test('uses a fixed grid', () => {
+    const fixedBox = { ...box, rowCount: 9, columnCount: 20 };
+
+    const layout = layoutPanel({ sign: { lines: ['GO'] }, box: fixedBox });
+
+    expect(layout).toMatchObject({ rowCount: 9, columnCount: 20 });
   });
 });
