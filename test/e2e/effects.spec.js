@@ -31,6 +31,8 @@ test('acceptance check 9: microphone denied', async ({ app, page }) => {
 test('the end of the colour slider turns a running solid fully white', async ({ app, page }) => {
   await openEffects(app, page);
   await startEffect(app, 'solid');
+  // Until the controls have faded out, showing them again gives two sliders.
+  await app.getControl('slider', 'Colour').waitFor({ state: 'detached' });
   await app.pressButton('Show controls');
   await dragSliderToEnd(page, 'Colour');
 

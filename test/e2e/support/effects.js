@@ -7,7 +7,7 @@ import strings from '../../../locales/en/effects.json';
 const WARNING_ACCEPTED = {
   effects: {
     selectedEffect: 'solid',
-    presets: Object.fromEntries(EFFECT_IDS.map((name) => [name, createDefaultPreset(name)])),
+    presets: Object.fromEntries(EFFECT_IDS.map((effect) => [effect, createDefaultPreset(effect)])),
     hasAcceptedWarning: true
   }
 };
