@@ -14,16 +14,11 @@ const SPILL_CURVE = Array.from({ length: 256 }, (_, spill) => {
   return position * position * (3 - 2 * position);
 });
 
-/**
- * Returns each pixel's rounding threshold. Dithering is a checkerboard in a lit dot. In the faint
- * glow it alternates by row, which keeps the runs of equal pixels that LZW compresses.
- */
-function listThresholds({ size, coverage }, { isDithered, isLit }) {
-  if (!isDithered) return new Array(size * size).fill(0.5);
-  return Array.from(coverage, (opacity, index) => {
-    const [x, y] = [index % size, Math.floor(index / size)];
-    return DITHER_THRESHOLDS[(isLit && opacity > 0 ? x + y : y) % 2];
-  });
+/** Returns each pixel's rounding threshold. Dithering is a checkerboard. */
+function listThresholds({ size }, isDithered) {
+  return Array.from({ length: size * size }, (_, index) =>
+    isDithered ? DITHER_THRESHOLDS[((index % size) + Math.floor(index / size)) % 2] : 0.5
+  );
 }
 
 function scaleOpacities(opacityMap, factor) {
@@ -40,8 +35,7 @@ function listColumnsByRow(size, isIncluded) {
 function createPixelShader({ sprite, colors }, toneScale, isDithered) {
   const { rampStarts, glowStepCount, stepPositions } = toneScale;
   const { size } = sprite;
-  const unlitThresholds = listThresholds(sprite, { isDithered, isLit: false });
-  const litThresholds = listThresholds(sprite, { isDithered, isLit: true });
+  const thresholds = listThresholds(sprite, isDithered);
   const coverage = scaleOpacities(sprite.coverage, 1);
   const bloom = scaleOpacities(sprite.bloom, colors.glow);
   const core = scaleOpacities(sprite.core, colors.glow);
@@ -54,7 +48,6 @@ function createPixelShader({ sprite, colors }, toneScale, isDithered) {
 
   return function shadePixels(tones, columnsByRow, fields) {
     const [brightness, topLeft, bottomLeft, topRight, bottomRight] = fields;
-    const thresholds = brightness === 0 ? unlitThresholds : litThresholds;
     for (let y = 0; y < size; y++) {
       const leftSpill = 255 * (topLeft + ((bottomLeft - topLeft) * (y + 0.5)) / size);
       const rightSpill = 255 * (topRight + ((bottomRight - topRight) * (y + 0.5)) / size);
@@ -103,7 +96,7 @@ export function createPanelShader(scene, toneScale, isDithered) {
 
 /** Shades the lit dot alone. Every other pixel gets the index after the last tone. */
 export function createCutoutShader({ sprite, colors }, { tones, stepPositions }, isDithered) {
-  const thresholds = listThresholds(sprite, { isDithered, isLit: true });
+  const thresholds = listThresholds(sprite, isDithered);
   const core = scaleOpacities(sprite.core, colors.glow);
   // Relative to the peak, so that a dot of a few pixels does not vanish.
   const minCoverage = sprite.coverage.reduce((max, opacity) => Math.max(max, opacity)) / 2;

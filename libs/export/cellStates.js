@@ -32,38 +32,45 @@ function equalizeBrightness(frame) {
   return equalizedFrame;
 }
 
-/** Returns the states of the lit cells of `frame`, without spill. The others are skipped. */
-export function computeLitCellStates(frame) {
-  return new Int32Array(frame).map((brightness) =>
-    brightness === 0 ? SKIPPED_CELL : BRIGHTNESS_FIELDS[brightness]
-  );
+/** Returns the cell states of `frame` without spill. */
+export function computeDotStates(frame) {
+  const states = new Int32Array(frame.length);
+  for (let index = 0; index < frame.length; index++)
+    states[index] = BRIGHTNESS_FIELDS[frame[index]];
+  return states;
 }
 
-/** Returns a function from each frame in turn to its cell states, skipping unchanged cells. */
-export function createChangeTracker({ columnCount, rowCount }) {
-  const states = new Int32Array(columnCount * rowCount).fill(SKIPPED_CELL);
+export function computeStatesWithSpill(frame, { columnCount, rowCount }) {
+  const spillMap = computeSpillMap(equalizeBrightness(frame), { columnCount, rowCount });
   const cornersPerRow = columnCount + 1;
+  const packSide = (topCorner) =>
+    (spillMap[topCorner] >> DROPPED_BITS) |
+    ((spillMap[topCorner + cornersPerRow] >> DROPPED_BITS) << FIELD_BITS);
 
-  return (frame) => {
-    const spillMap = computeSpillMap(equalizeBrightness(frame), { columnCount, rowCount });
-    const packSide = (topCorner) =>
-      (spillMap[topCorner] >> DROPPED_BITS) |
-      ((spillMap[topCorner + cornersPerRow] >> DROPPED_BITS) << FIELD_BITS);
-
-    const changedStates = new Int32Array(states.length).fill(SKIPPED_CELL);
-    for (let row = 0, index = 0; row < rowCount; row++) {
-      let leftSide = packSide(index + row);
-      for (let column = 0; column < columnCount; column++, index++) {
-        const rightSide = packSide(index + row + 1);
-        const spill = leftSide | (rightSide << (2 * FIELD_BITS));
-        const state = BRIGHTNESS_FIELDS[frame[index]] | (spill << FIELD_BITS);
-        if (state !== states[index]) {
-          states[index] = state;
-          changedStates[index] = state;
-        }
-        leftSide = rightSide;
-      }
+  const states = computeDotStates(frame);
+  for (let row = 0, index = 0; row < rowCount; row++) {
+    let leftSide = packSide(index + row);
+    for (let column = 0; column < columnCount; column++, index++) {
+      const rightSide = packSide(index + row + 1);
+      states[index] |= (leftSide | (rightSide << (2 * FIELD_BITS))) << FIELD_BITS;
+      leftSide = rightSide;
     }
+  }
+  return states;
+}
+
+export function skipUnlitCells(states) {
+  return states.map((state) => (state === 0 ? SKIPPED_CELL : state));
+}
+
+/** Returns a function that takes each frame's cell states in turn and skips the unchanged ones. */
+export function createChangeTracker() {
+  let previousStates = [];
+  return function skipUnchangedCells(states) {
+    const changedStates = states.map((state, index) =>
+      state === previousStates[index] ? SKIPPED_CELL : state
+    );
+    previousStates = states;
     return changedStates;
   };
 }

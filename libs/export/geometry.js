@@ -1,5 +1,5 @@
 import { ASPECT_RATIOS } from '../../constants/export';
-import { computePanelGrid } from '../marquee/panelGrid';
+import { computePanelGrid, MIN_COLUMN_COUNT } from '../marquee/panelGrid';
 
 /** H.264 needs even dimensions. */
 export function computeExportSize({ width, aspect }) {
@@ -12,7 +12,12 @@ export function computeExportSize({ width, aspect }) {
  */
 export function computeExportGeometry({ sign, patterns, width, aspect }) {
   const { height } = computeExportSize({ width, aspect });
-  const panel = computePanelGrid(sign, { width, height, patterns });
+  const panel = computePanelGrid(sign, {
+    width,
+    height,
+    patterns,
+    minColumnCount: MIN_COLUMN_COUNT
+  });
   const exactCellSize = Math.min(width / panel.columnCount, height / panel.rowCount);
   const cellSize = Math.max(1, Math.floor(exactCellSize));
 

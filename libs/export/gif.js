@@ -5,7 +5,7 @@ import { createGifRenderer, getStripKey } from './gifRenderer';
 import { createScene } from './scene';
 import { iterateFrameRuns } from './timeline';
 
-const MAX_CACHED_STRIP_COUNT = 400;
+const MAX_CACHED_STRIP_COUNT = 180;
 /** GIF89a disposal methods: what a viewer does with an image before it draws the next one. */
 const DISPOSAL = { keep: 1, clear: 2 };
 

@@ -2,14 +2,17 @@ import { isVerticalDirection } from '../marquee/motion';
 import { copyPixels, intersectBounds, uniteBounds } from './bounds';
 import { createCellPainter } from './cellPainter';
 import { createCutoutShader, createPanelShader } from './cellShaders';
-import { computeLitCellStates, createChangeTracker } from './cellStates';
+import { computeDotStates, createChangeTracker, skipUnlitCells } from './cellStates';
 import { BACKGROUND_INDEX, createGifPalette, TRANSPARENT_INDEX } from './gifPalette';
 import { selectShading } from './gifShading';
 import { findCellBounds, splitIntoStrips } from './gifStrips';
 import { createToneScale } from './tones';
 import { createWatermark } from './watermark';
 
-/** Turns the frames of `scene` into strips of indices into one `palette`. */
+/**
+ * Turns the frames of `scene` into strips of indices into one `palette`. Dots keep their bloom but
+ * cast no spill on their neighbours: in 256 colours it shows as bands, and it doubles the file.
+ */
 export function createGifRenderer(scene, { sign, transparent, watermark: hasWatermark }) {
   const { geometry, layout } = scene;
   const isScrollingVertically = isVerticalDirection(layout.direction);
@@ -19,7 +22,7 @@ export function createGifRenderer(scene, { sign, transparent, watermark: hasWate
   const createShader = transparent ? createCutoutShader : createPanelShader;
   const shadeCell = createShader(scene, toneScale, isDithered);
   const paintCells = createCellPainter(geometry, shadeCell, columnPalettes);
-  const selectCells = transparent ? computeLitCellStates : createChangeTracker(geometry);
+  const selectCells = transparent ? skipUnlitCells : createChangeTracker();
   const watermark = hasWatermark ? createWatermark(geometry) : null;
 
   function findImageBounds(cells, isFirst) {
@@ -31,7 +34,7 @@ export function createGifRenderer(scene, { sign, transparent, watermark: hasWate
 
   /** Returns the `bounds` and `strips` of the image that shows `frame`. Call it in frame order. */
   function planImage(frame, isFirst) {
-    const cells = selectCells(frame);
+    const cells = selectCells(computeDotStates(frame));
     const bounds = findImageBounds(cells, isFirst);
     const strips = splitIntoStrips(bounds, cells, geometry, isScrollingVertically).map((strip) => ({
       ...strip,

@@ -1,6 +1,6 @@
 import { createCellPainter } from './cellPainter';
 import { createPanelShader } from './cellShaders';
-import { createChangeTracker } from './cellStates';
+import { computeDotStates, computeStatesWithSpill, createChangeTracker } from './cellStates';
 import { computeExportSize } from './geometry';
 import { createScene } from './scene';
 import { iterateFrameRuns } from './timeline';
@@ -31,8 +31,9 @@ function createRgbaPalettes(scene, tones) {
  * Renders `{ sign, patterns, durationS, fps, width, aspect }` for a video encoder. Yields `{ bytes,
  * progress }` for every frame. `bytes` is always the same RGBA buffer, in which only the cells that
  * changed are redrawn. It is null after each row of an unfinished frame, so the caller can pause.
+ * Without `hasSpill` the frames are those of a GIF, in true colour.
  */
-export function* renderVideoFrames(options) {
+export function* renderVideoFrames({ hasSpill = true, ...options }) {
   const scene = createScene(options);
   const { geometry } = scene;
   const { columnCount, rowCount } = geometry;
@@ -40,7 +41,8 @@ export function* renderVideoFrames(options) {
   const columnPalettes = createRgbaPalettes(scene, toneScale.tones);
   const shadeCell = createPanelShader(scene, toneScale, false);
   const paintCells = createCellPainter(geometry, shadeCell, columnPalettes);
-  const findChangedCells = createChangeTracker(geometry);
+  const computeStates = hasSpill ? computeStatesWithSpill : computeDotStates;
+  const skipUnchangedCells = createChangeTracker();
 
   const [[backgroundPixel]] = columnPalettes;
   const pixels = new Uint32Array(geometry.width * geometry.height).fill(backgroundPixel);
@@ -49,7 +51,7 @@ export function* renderVideoFrames(options) {
   const frameCount = options.durationS * options.fps;
 
   for (const { frame, startIndex, endIndex } of iterateFrameRuns(scene.layout, options)) {
-    const cells = findChangedCells(frame);
+    const cells = skipUnchangedCells(computeStates(frame, geometry));
     for (let row = 0; row < rowCount; row++) {
       paintCells(image, cells.subarray(row * columnCount, (row + 1) * columnCount), row);
       yield { bytes: null, progress: startIndex / frameCount };

@@ -8,9 +8,9 @@ const ROW_COUNTS = { small: 19, medium: 15, large: 11 };
 /** Unlit rows above the text, and again below it. */
 const SCROLLING_MARGIN_ROW_COUNT = 1;
 const STILL_MARGIN_ROW_COUNT = 2;
-/** Large text shows at least 3 characters in a landscape box, and 4 in any other. */
-const MIN_LANDSCAPE_COLUMN_COUNT = 19;
-const MIN_PORTRAIT_COLUMN_COUNT = 25;
+/** Large text shows at least 4 characters, or 3 on a landscape screen, which is read from afar. */
+export const MIN_COLUMN_COUNT = 25;
+const MIN_LANDSCAPE_SCREEN_COLUMN_COUNT = 19;
 /** In columns: 16 characters, more than the widest pattern. No longer word widens the grid. */
 const MAX_WORD_WIDTH = 95;
 
@@ -53,22 +53,29 @@ export function fitWrappedGrid(paragraphs, aspectRatio) {
 
 /**
  * Returns the `{ columnCount, rowCount }` on which `sign` fills a box of `width` × `height`
- * without a clipped character.
+ * without a clipped character. `minColumnCount` applies to large text, and grows for smaller text.
  */
-export function computePanelGrid(sign, { width, height, patterns = [] }) {
+export function computePanelGrid(
+  sign,
+  {
+    width,
+    height,
+    patterns = [],
+    minColumnCount = width > height ? MIN_LANDSCAPE_SCREEN_COLUMN_COUNT : MIN_COLUMN_COUNT
+  }
+) {
   const { direction, textSize, holdStill } = { ...DEFAULT_SIGN_STYLE, ...sign };
   const { paragraphs } = shapeText(sign.lines, patterns);
   const aspectRatio = width / height;
   if (holdStill) return fitWrappedGrid(paragraphs, aspectRatio);
 
   const scale = ROW_COUNTS[textSize] / ROW_COUNTS.large;
-  const baseColumnCount = aspectRatio > 1 ? MIN_LANDSCAPE_COLUMN_COUNT : MIN_PORTRAIT_COLUMN_COUNT;
   const isVertical = isVerticalDirection(getEffectiveDirection({ lines: paragraphs, direction }));
   const wrappingColumnCount = isVertical ? countWrappingColumns(paragraphs, scale) : 0;
   const lineHeights = paragraphs.map((paragraph) => measureTextHeight([paragraph], Infinity));
   return fitGrid(
     aspectRatio,
-    Math.max(Math.round(baseColumnCount * scale), wrappingColumnCount),
+    Math.max(Math.round(minColumnCount * scale), wrappingColumnCount),
     Math.max(ROW_COUNTS[textSize], Math.max(...lineHeights) + 2 * SCROLLING_MARGIN_ROW_COUNT)
   );
 }

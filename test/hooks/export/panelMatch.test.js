@@ -2,6 +2,7 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { DOT_STYLES } from '../../../constants/sign';
 import { createPanelMaterial, drawPanel } from '../../../hooks/panel/panelShader';
 import { createScene } from '../../../libs/export/scene';
+import { renderVideoFrames } from '../../../libs/export/video';
 import { computeFrame } from '../../../libs/marquee/frame';
 import {
   computeMeanDifference,
@@ -10,16 +11,19 @@ import {
 } from '../../libs/export/exportBuilders';
 
 /** Returns the RGBA pixels of an export's first frame as the on-screen shader draws them. */
-function renderPanel(options) {
+function renderPanel(options, hasSpill) {
   const { geometry, layout } = createScene(options);
   const { width, height, cellSize, columnCount, rowCount } = geometry;
-  const material = createPanelMaterial(options.sign, {
-    columnCount,
-    rowCount,
-    width: columnCount * cellSize,
-    height: rowCount * cellSize,
-    pixelRatio: 1
-  });
+  const material = createPanelMaterial(
+    { ...options.sign, hasSpill },
+    {
+      columnCount,
+      rowCount,
+      width: columnCount * cellSize,
+      height: rowCount * cellSize,
+      pixelRatio: 1
+    }
+  );
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(options.sign.bgColor));
@@ -35,10 +39,18 @@ test.each([
   ['a white background', { bgColor: '#FFFFFF' }],
   ['a blue background', { color: '#FFE03B', bgColor: '#1030A0' }],
   ['a gradient on mid-grey', { colorMode: 'gradient', gradient: 'rainbow', bgColor: '#777777' }]
-])('a GIF with %s is within 2 levels of the on-screen panel on average', (_name, style) => {
+])('a GIF with %s is within 2 levels of the on-screen dots on average', (_name, style) => {
   const options = createOptions({ sign: { ...style, holdStill: true } });
 
   const picture = exportAndDecode(options).renderPicture(0);
 
-  expect(computeMeanDifference(picture, renderPanel(options))).toBeLessThan(2);
+  expect(computeMeanDifference(picture, renderPanel(options, false))).toBeLessThan(2);
+});
+
+test('a video frame is within 2 levels of the on-screen dots and spill on average', () => {
+  const options = createOptions({ sign: { holdStill: true } });
+
+  const { bytes } = [...renderVideoFrames(options)].at(-1);
+
+  expect(computeMeanDifference(bytes, renderPanel(options, true))).toBeLessThan(2);
 });

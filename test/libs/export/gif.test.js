@@ -20,19 +20,22 @@ const WATERMARK_PLATE = [38, 41, 50, 255];
 /** Returns the RGBA pixels at the end of the GIF and at the end of the video. */
 function renderLastPictures(options) {
   const gif = exportAndDecode(options);
-  return [gif.renderPicture(gif.images.length - 1), [...renderVideoFrames(options)].at(-1).bytes];
+  return [
+    gif.renderPicture(gif.images.length - 1),
+    [...renderVideoFrames({ ...options, hasSpill: false })].at(-1).bytes
+  ];
 }
 
 describe.each([
-  [480, '16:9', 270, 4],
+  [480, '16:9', 270, 7],
   [480, '1:1', 480, 7],
   [480, '9:16', 854, 7],
   [480, '4:1', 120, 18],
-  [720, '16:9', 406, 4],
+  [720, '16:9', 406, 7],
   [720, '1:1', 720, 7],
   [720, '9:16', 1280, 7],
   [720, '4:1', 180, 17],
-  [1080, '16:9', 608, 4],
+  [1080, '16:9', 608, 7],
   [1080, '1:1', 1080, 7],
   [1080, '9:16', 1920, 7],
   [1080, '4:1', 270, 17]
@@ -88,8 +91,8 @@ describe('timing', () => {
 
     const gif = exportAndDecode(options);
 
-    expect(readText(gif.renderPicture(gif.images.length - 1), options).column).toBe(8);
-    expect(readText(gif.renderPicture(0), options).column).toBe(7);
+    expect(readText(gif.renderPicture(gif.images.length - 1), options).column).toBe(11);
+    expect(readText(gif.renderPicture(0), options).column).toBe(10);
   });
 
   test('reports progress that rises from 0 to 1', () => {
@@ -155,7 +158,7 @@ describe('pictures', () => {
   test('crops later images to the cells that changed', () => {
     const { images } = exportAndDecode(createOptions({ sign: SLOW_LETTER }));
 
-    expect(images[1]).toMatchObject({ x: 190, y: 15, width: 80, height: 90 });
+    expect(images[1]).toMatchObject({ x: 200, y: 25, width: 60, height: 70 });
   });
 });
 

@@ -18,11 +18,11 @@ test('yields every frame, also those in which nothing moved', () => {
 });
 
 test('leaves no trace of earlier frames after a whole loop', () => {
-  const options = createOptions({ sign: { lines: ['F'] }, aspect: '16:9', durationS: 2 });
+  const options = createOptions({ sign: { lines: ['F'] }, aspect: '16:9', durationS: 3 });
 
   const frames = mapFrames(options, (rgba) => Buffer.from(rgba));
 
-  expect(frames[10].equals(frames[0])).toBe(true);
+  expect(frames[15].equals(frames[0])).toBe(true);
 });
 
 test('fits whole blink periods into an odd duration', () => {
