@@ -16,9 +16,18 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-media-library', () => ({}));
 
+// expo-sensors and expo-notifications require these on import, and jest-expo does not mock them.
+const ANDROID_NATIVE_MODULES = {
+  ExpoLightSensor: {},
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: {},
+  ExpoTopicSubscriptionModule: {}
+};
+
 let RootComponent;
 
 beforeAll(() => {
+  Object.assign(globalThis.expo.modules, ANDROID_NATIVE_MODULES);
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../index');
   const [, getRootComponent] = registerComponent.mock.lastCall;
