@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -21,6 +23,12 @@ export default function SheetPanel({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  // A Modal would stay above the screen that a link opens.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
 
   return (
     <View

@@ -6,7 +6,7 @@ import { COLORS, SIZES } from '../../constants/theme';
 export default function ValueSlider({
   label,
   value,
-  valueText,
+  valueText = String(value),
   minimum,
   maximum,
   disabled = false,
@@ -15,12 +15,14 @@ export default function ValueSlider({
   style
 }) {
   const filledColor = disabled ? COLORS.selected : COLORS.accent;
+  // The native slider reads only the accessibility props; unlike View, it does not convert aria-*.
   return (
     <Slider
-      aria-label={label}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-disabled={disabled}
       aria-valuenow={Math.round(value)}
-      aria-valuetext={valueText ?? String(value)}
+      aria-valuetext={valueText}
       value={value}
       minimumValue={minimum}
       maximumValue={maximum}

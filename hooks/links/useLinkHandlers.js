@@ -35,13 +35,16 @@ export default function useLinkHandlers() {
   }
 
   function playLastSign() {
+    stores.signDraft.getState().saveDraft();
     const [lastSign] = stores.signs.getState().signs;
-    if (lastSign) {
-      playSign(lastSign.id);
-    } else {
-      openTab(ROUTES.marquee);
-      showMessage({ type: 'info', message: t('links.noSigns') });
-    }
+    openTab(ROUTES.marquee);
+    if (lastSign) playSign(lastSign.id);
+    else showMessage({ type: 'info', message: t('links.noSigns') });
+  }
+
+  function showText({ lines }) {
+    openTab(ROUTES.marquee);
+    navigation.navigate(ROUTES.signDisplay, { sign: { lines } });
   }
 
   function confirmCountdownReplacement() {
@@ -67,11 +70,12 @@ export default function useLinkHandlers() {
   }
 
   /** Flashing and the microphone start only on the user's own tap, so those are just selected. */
-  function openEffect({ effect }) {
+  async function openEffect({ effect }) {
     const { presets, selectEffect } = stores.effects.getState();
     selectEffect(effect);
     openTab(ROUTES.effects);
-    if (!isFlashingPreset(presets[effect]) && !EFFECTS[effect].needsMicrophone) startEffect(effect);
+    if (isFlashingPreset(presets[effect]) || EFFECTS[effect].needsMicrophone) return;
+    await startEffect(effect);
   }
 
   function showError({ reason }) {
@@ -82,7 +86,7 @@ export default function useLinkHandlers() {
   return {
     createSign: () => startNewSign(),
     playLastSign,
-    showText: ({ lines }) => navigation.navigate(ROUTES.signDisplay, { sign: { lines } }),
+    showText,
     openMatch: ({ sport }) => resumeOrStartSport(sport),
     startCountdown,
     startStopwatch,

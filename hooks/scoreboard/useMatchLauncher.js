@@ -49,8 +49,7 @@ export default function useMatchLauncher() {
 
   /** Starts `sport` with the remembered setup, or opens the setup if a name in it is invalid. */
   async function startSport(sport) {
-    stores.matchSetup.getState().updateSetup({ sport });
-    const { setup } = stores.matchSetup.getState();
+    const setup = { ...stores.matchSetup.getState().setup, sport };
     if (isSetupValid(t, setup)) {
       await startMatch(getMatchOptions(t, setup));
     } else {

@@ -6,6 +6,7 @@ import { findSignTextError, parseSignText } from '../marquee/signText';
 import { isValidCountdownDuration } from '../time/countdown';
 
 const LINK_PATTERN = /^dotglow:\/*([^?]*)\??(.*)$/is;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 const UNIT_DURATIONS_MS = { hours: HOUR_MS, minutes: MINUTE_MS, seconds: SECOND_MS };
 
 const durationSchema = v.pipe(
@@ -29,16 +30,24 @@ function findId(ids, pathSegment) {
   return ids.find((id) => id.toLowerCase() === letters);
 }
 
+/** A '%' that does not start valid UTF-8, as in '20%DEAL', shows that the text was not encoded. */
+function decodeText(text) {
+  const decodedText = new URLSearchParams(`text=${text.replaceAll('&', '%26')}`).get('text');
+  return decodedText.includes(REPLACEMENT_CHARACTER) ? text : decodedText;
+}
+
 /** The text runs to the end of the link, so an unescaped '&' or '#' stays part of it. */
 function parseTextQuery(query) {
-  const text = new URLSearchParams(query.replaceAll('&', '%26')).get('text');
-  const lines = parseSignText(text ?? '');
+  const [, text = ''] = /(?:^|&)text=(.*)/is.exec(query) ?? [];
+  const lines = parseSignText(decodeText(text));
   const textError = findSignTextError(lines);
   return textError ? createError(textError) : { type: 'showText', lines };
 }
 
 function parseCountdownQuery(query) {
-  const result = v.safeParse(durationSchema, [...new URLSearchParams(query.toLowerCase())]);
+  const parameters = [...new URLSearchParams(query.toLowerCase())];
+  const durations = parameters.filter(([name]) => !name.startsWith('utm_'));
+  const result = v.safeParse(durationSchema, durations);
   return result.success
     ? { type: 'startCountdown', durationMs: result.output }
     : createError('invalidDuration');
@@ -51,7 +60,7 @@ function parseCountdownQuery(query) {
 export function parseLink(url) {
   const [link, path, query] = LINK_PATTERN.exec(url.trim()) ?? [];
   if (!link) return null;
-  const [subject, name = ''] = path.toLowerCase().split('/');
+  const [subject, name = ''] = path.toLowerCase().split(/[/#.]/);
 
   if (subject === '') return null;
   if (subject === 'sign' && name === 'new') return { type: 'createSign' };
@@ -60,7 +69,7 @@ export function parseLink(url) {
   if (subject === 'countdown') return parseCountdownQuery(query);
   if (subject === 'stopwatch') return { type: 'startStopwatch' };
   if (subject === 'match') {
-    const sport = findId(SPORT_IDS, name);
+    const sport = findId(SPORT_IDS, name.replace('football', 'soccer'));
     return sport ? { type: 'openMatch', sport } : createError('unknownSport');
   }
   if (subject === 'effect') {

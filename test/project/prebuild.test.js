@@ -68,6 +68,12 @@ describe('the Android project', () => {
     expect(readManifest()).toContain('<data android:scheme="dotglow"/>');
   });
 
+  test('clears a replayed link before the activity reads it', () => {
+    expect(readProjectFile('android/app/src/main/java/app/dotglow/MainActivity.kt')).toMatch(
+      /intent\.setData\(null\).*super\.onCreate/s
+    );
+  });
+
   test('references the shortcuts from the launcher activity', () => {
     expect(readManifest()).toMatch(/android:resource="@xml\/shortcuts"\/>\s*<\/activity>/);
   });

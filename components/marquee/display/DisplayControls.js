@@ -1,5 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import useBackGuard from '../../../hooks/useBackGuard';
 import useServices from '../../../hooks/useServices';
 import FullScreenControls from '../../common/FullScreenControls';
 import PlaybackBar from './PlaybackBar';
@@ -10,7 +10,7 @@ export default function DisplayControls(playbackProps) {
   const { haptics } = useServices();
   const [isLocked, setIsLocked] = useState(false);
   const [blockedBackCount, setBlockedBackCount] = useState(0);
-  usePreventRemove(isLocked, () => setBlockedBackCount((count) => count + 1));
+  useBackGuard(isLocked, () => setBlockedBackCount((count) => count + 1));
 
   function changeLock(shouldLock) {
     haptics.playImpact();

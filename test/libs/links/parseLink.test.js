@@ -15,6 +15,7 @@ test.each([
 
 test.each([
   'dotglow://match/tableTennis',
+  'dotglow://match/table-tennis.',
   'dotglow:///match/table_tennis/',
   ' Dotglow://Match/Table%20Tennis\n',
   'dotglow://match/table-tennis?source=poster'
@@ -29,6 +30,7 @@ test.each([
   ['Fish & chips', ['Fish & chips']],
   ['We’re #1?', ['We’re #1?']],
   ['50% off', ['50% off']],
+  ['20%DEAL', ['20%DEAL']],
   ['%2541', ['%41']],
   ['A%0D%0AB%0A', ['A', 'B']],
   ['%E2%9D%A4', ['❤']]
@@ -39,6 +41,7 @@ test.each([
 test.each([
   ['seconds=90', 90000],
   ['seconds=300%2E0', 300000],
+  ['minutes=5&utm_source=poster', 300000],
   ['minutes=1.5', 90000],
   ['hours=23&minutes=59&seconds=59', 86399000]
 ])('reads the duration %s', (query, expectedMs) => {
@@ -59,6 +62,14 @@ test.each([
   ['countdown?hours=1&mins=30', 'invalidDuration']
 ])('rejects dotglow://%s as %s', (path, reason) => {
   expect(parseLink(`dotglow://${path}`)).toEqual({ type: 'error', reason });
+});
+
+test('finds the text after another parameter, in any case', () => {
+  expect(parseLink('dotglow://sign/show?source=poster&Text=Hi').lines).toEqual(['Hi']);
+});
+
+test('accepts football for soccer', () => {
+  expect(parseLink('dotglow://match/football').sport).toBe('soccer');
 });
 
 test('rejects a text of 501 characters', () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeLinks } from '../../fakeLinks';
 import { createFakeServices } from '../../fakeServices';
-import { advanceTime, launchApp, pressButton, queryExitButton } from '../../support/app';
+import { advanceTime, enterText, launchApp, pressButton, queryExitButton } from '../../support/app';
 import { createSign } from '../../support/signs';
 import { readStoredValues } from '../../support/storedRecords';
 
@@ -109,6 +109,47 @@ test.each([
 
   expect(screen.getByRole('radio', { name: expectedLabel })).toBeChecked();
   expect(queryExitButton()).toBeNull();
+});
+
+test('sign/play plays text that is still within the autosave delay', async () => {
+  const services = await launchWithLink('sign/new');
+  await enterText('Message', 'TAXI');
+
+  await openLink(services, 'sign/play');
+
+  expect(screen.getByRole('img')).toHaveAccessibleName('TAXI');
+  expect(queryExitButton()).toBeOnTheScreen();
+});
+
+test('sign/show closes a running strobe', async () => {
+  const services = await launchWithLink('effect/strobe');
+  await pressButton('Start strobe');
+  await advanceTime(100);
+
+  await openLink(services, 'sign/show?text=HI');
+  await advanceTime(100);
+  await pressButton('Exit full screen');
+
+  expect(screen.getByText('No signs yet')).toBeOnTheScreen();
+});
+
+test('a link closes an open sheet', async () => {
+  const services = await launchApp(createFakeServices({ sign: [createSign()] }));
+  await pressButton(/^More/);
+
+  await openLink(services, 'match/tennis');
+
+  expect(screen.queryByText('Rename', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a link leaves over-limit text stored', async () => {
+  const services = await launchWithLink('sign/new');
+  await enterText('Message', 'A'.repeat(501));
+
+  await openLink(services, 'stopwatch');
+
+  expect(screen.getByRole('button', { name: 'Lap' })).toBeOnTheScreen();
+  expect(readStoredValues(services.storage, 'signDraft')[0].text).toHaveLength(501);
 });
 
 describe('with a basketball match in progress', () => {
