@@ -7,9 +7,9 @@ import {
   TileMode
 } from '@shopify/react-native-skia';
 import { createDotSprite } from '../../libs/marquee/dotSprite';
-import { createLruCache } from '../../libs/marquee/lruCache';
+import { createLruCache } from '../../libs/lruCache';
 import { computePanelColors } from '../../libs/marquee/panelColors';
-import { computeSpillMap } from '../../libs/marquee/spill';
+import { computeSpillMap, FULL_SPILL, UNLIT_SPILL_LOSS } from '../../libs/marquee/spill';
 
 /** In pixels. A larger cell scales the sprite up, which bounds the time to create it. */
 const MAX_SPRITE_SIZE = 96;
@@ -35,8 +35,7 @@ const panelEffect = Skia.RuntimeEffect.Make(`
     half3 litColor = columnColors.eval(cellCenter).rgb;
     half3 maps = sprite.eval(fract(position) * spriteSize).rgb;
     half spill = spillMap.eval(position + 0.5).a;
-    // An unlit dot takes half the spill, which keeps the gaps between letters dark.
-    half spillWeight = smoothstep(0, 0.85, spill) * (1 - 0.5 * maps.r);
+    half spillWeight = smoothstep(0, ${FULL_SPILL}, spill) * (1 - ${UNLIT_SPILL_LOSS} * maps.r);
 
     half3 color = mix(backgroundColor, unlitColor, maps.r);
     color = mix(color, litColor, glow * spillOpacity * spillWeight);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { scheduleFrameTask } from '../../libs/frameQueue';
-import { createLruCache } from '../../libs/marquee/lruCache';
+import { createLruCache } from '../../libs/lruCache';
 
 const MAX_CACHED_IMAGE_COUNT = 200;
 

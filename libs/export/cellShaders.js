@@ -1,9 +1,8 @@
 // A cell shader is a function from a cell state to the tone index of each of the cell's pixels.
+import { FULL_SPILL, UNLIT_SPILL_LOSS } from '../marquee/spill';
 import { unpackCellState } from './cellStates';
 import { INTENSITY_RESOLUTION } from './tones';
 
-const FULL_SPILL = 0.85;
-const UNLIT_SPILL_LOSS = 0.5;
 /** Within a stroke, two of the four dots around a corner are lit. */
 const TYPICAL_SPILL = 0.5;
 const DITHER_THRESHOLDS = [0.25, 0.75];

@@ -1,4 +1,4 @@
-import { createLruCache } from '../marquee/lruCache';
+import { createLruCache } from '../lruCache';
 import { encodeFileHeader, encodeFileTrailer, encodeImageHeader, encodeStrip } from './gifBlocks';
 import { TRANSPARENT_INDEX } from './gifPalette';
 import { createGifRenderer, getStripKey } from './gifRenderer';

@@ -1,5 +1,6 @@
 import tinycolor from 'tinycolor2';
 import { FREE_EXPORT_OPTIONS, MAX_DURATION_S } from '../../constants/export';
+import { SECOND_MS } from '../../constants/time';
 import { BLINK_PERIOD_MS } from '../marquee/blink';
 import { layoutSign } from '../marquee/layout';
 import { getScrollRate } from '../marquee/motion';
@@ -15,7 +16,7 @@ function computeLoopDurationS({ sign, patterns }, { columnCount, rowCount }) {
 
 /** Whole blink periods keep a blinking sign at its own pace. */
 function getDefaultDurationS(sign, loopDurationS) {
-  const unitS = sign.blink === 'none' ? 1 : BLINK_PERIOD_MS / 1000;
+  const unitS = sign.blink === 'none' ? 1 : BLINK_PERIOD_MS / SECOND_MS;
   const unitCount = Math.ceil(Math.max(MIN_DEFAULT_DURATION_S, loopDurationS) / unitS);
   return Math.min(MAX_DURATION_S, unitCount * unitS);
 }

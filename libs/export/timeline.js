@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../../constants/time';
 import { BLINK_PERIOD_MS } from '../marquee/blink';
 import { computeFrame } from '../marquee/frame';
 import { layoutSign } from '../marquee/layout';
@@ -20,7 +21,7 @@ export function layoutSeamlessLoop({ sign, patterns, durationS }, { columnCount,
 
 function computeExportFrame(layout, { sign, durationS, fps }, frameIndex) {
   // The blink is stretched to a whole number of periods, so that it loops with the file.
-  const periodCount = Math.round((durationS * 1000) / BLINK_PERIOD_MS);
+  const periodCount = Math.round((durationS * SECOND_MS) / BLINK_PERIOD_MS);
   return computeFrame(layout, {
     scrollOffset: (frameIndex * getScrollRate(sign.speed)) / fps,
     elapsedMs: (frameIndex * periodCount * BLINK_PERIOD_MS) / (durationS * fps)

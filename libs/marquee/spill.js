@@ -1,3 +1,8 @@
+/** The share of full brightness at which the spill reaches its full opacity. */
+export const FULL_SPILL = 0.85;
+/** An unlit dot loses this share of the spill, which keeps the gaps between letters dark. */
+export const UNLIT_SPILL_LOSS = 0.5;
+
 /**
  * Returns the mean brightness of the four dots around each cell corner of `frame`: a row-major map
  * of (`columnCount` + 1) × (`rowCount` + 1). Interpolated across the cells, it is the glow that a

@@ -12,7 +12,7 @@ import {
 } from '../../support/app';
 import { decodeGif } from '../../support/gifDecoder';
 import { buyPro, createProServices } from '../../support/pro';
-import { createSign } from '../../support/signs';
+import { createSign, matchSignCard } from '../../support/signs';
 
 /** A still sign is one frame, which keeps the tests quick. */
 const STILL_SIGN = createSign({ holdStill: true });
@@ -20,7 +20,7 @@ const STILL_SIGN = createSign({ holdStill: true });
 async function openExport({ sign = STILL_SIGN, isPro = false } = {}) {
   const createServices = isPro ? createProServices : createFakeServices;
   const services = await launchApp(createServices({ sign: [sign] }));
-  await pressButton(/^Go team, /);
+  await pressButton(matchSignCard('Go team'));
   await pressButton('Export');
   return services;
 }

@@ -1,4 +1,4 @@
-import { createLruCache } from '../../../libs/marquee/lruCache';
+import { createLruCache } from '../../libs/lruCache';
 
 test('creates a value once', () => {
   const cache = createLruCache(2);
