@@ -2,7 +2,15 @@ import axe from 'axe-core';
 import { test as appTest, expect } from '../../test/e2e/support/fixtures';
 
 const TRANSITION_DURATION_MS = 400;
+// Still pictures are rendered one per frame.
+const SETTLING_FRAME_COUNT = 16;
 const SCANNED_DEVICE = 'phone';
+
+function waitForFrames(page, frameCount) {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index++) await new Promise(requestAnimationFrame);
+  }, frameCount);
+}
 
 async function findSeriousViolations(page) {
   await page.evaluate(axe.source);
@@ -31,6 +39,7 @@ export const test = appTest.extend({
 
     await provideFixture(async (name) => {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await waitForFrames(page, SETTLING_FRAME_COUNT);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       if (project.name === SCANNED_DEVICE) {
         expect.soft(await findSeriousViolations(page), name).toEqual([]);

@@ -39,10 +39,11 @@ export const VOLUME_WAVE_SHADER = `
 
   // Returns the level and the peak. A runtime shader indexes an array only by a loop counter.
   float2 getBar(float barIndex) {
+    float2 bar = float2(0);
     for (int index = 0; index < BAR_COUNT; index++) {
-      if (float(index) == barIndex) return float2(levels[index], peaks[index]);
+      bar += float(float(index) == barIndex) * float2(levels[index], peaks[index]);
     }
-    return float2(0);
+    return bar;
   }
 
   float3 getSegmentColor(float height) {
