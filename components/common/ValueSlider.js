@@ -6,7 +6,7 @@ import { COLORS, SIZES } from '../../constants/theme';
 export default function ValueSlider({
   label,
   value,
-  valueText = String(value),
+  valueText,
   minimum,
   maximum,
   disabled = false,
@@ -14,15 +14,16 @@ export default function ValueSlider({
   onChange,
   style
 }) {
+  const spokenValue = valueText ?? String(value);
   const filledColor = disabled ? COLORS.selected : COLORS.accent;
   // The native slider reads only the accessibility props; unlike View, it does not convert aria-*.
   return (
     <Slider
       accessibilityLabel={label}
-      accessibilityValue={{ text: valueText }}
+      accessibilityValue={{ text: spokenValue }}
       aria-disabled={disabled}
       aria-valuenow={Math.round(value)}
-      aria-valuetext={valueText}
+      aria-valuetext={spokenValue}
       value={value}
       minimumValue={minimum}
       maximumValue={maximum}
