@@ -16,6 +16,8 @@ export default function MenuSheet({ isVisible, title, items, onClose }) {
   }
 
   function chooseItem(item) {
+    // The items can still be tapped while the sheet fades out.
+    if (!isVisible) return;
     chosenItem.current = item;
     onClose();
     // iOS cannot present a sheet while this one is closing, so there the item runs on dismissal.
