@@ -17,13 +17,13 @@ export default function Notice({ tone = 'info', message, action, style }) {
   const { icon, color } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: applyOpacity(color, 0.12) }, style]}>
-      <Icon name={icon} color={color} size={20} />
       <View style={styles.content}>
+        <Icon name={icon} color={color} size={20} />
         <AppText role="alert" variant="caption" style={styles.message}>
           {message}
         </AppText>
-        {action && <TextButton textVariant="captionStrong" color={color} {...action} />}
       </View>
+      {action && <TextButton textVariant="captionStrong" color={color} {...action} />}
     </View>
   );
 }
@@ -31,18 +31,20 @@ export default function Notice({ tone = 'info', message, action, style }) {
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.tile
   },
-  // The action wraps below a message that would otherwise be narrower than its flexBasis.
+  // The action wraps below content that would otherwise be narrower than its flexBasis.
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 170,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end'
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: SPACING.md }
+  message: { flex: 1 }
 });

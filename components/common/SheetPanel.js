@@ -59,7 +59,7 @@ export default function SheetPanel({ title, footer, onClose, children }) {
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </View>
   );
@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg
   },
   title: { flex: 1 },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg }
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.sm }
 });
